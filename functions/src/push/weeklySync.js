@@ -1,0 +1,55 @@
+import { FieldPath } from 'firebase-admin/firestore';
+import pLimit from 'p-limit';
+import { SYNC_PUSH_TYPE } from '../../domain/autoSync.js';
+import { sendPushToDevice } from './sendPush.js';
+import { getPushTokensRef } from './tokens.js';
+
+export const DEVICES_PER_TASK = 25;
+const ENQUEUE_CONCURRENCY = 50;
+const SHARD_PREFIX_LENGTH = 8;
+const SHARD_PREFIX_COUNT = 16 ** SHARD_PREFIX_LENGTH;
+
+const SYNC_MESSAGE = { data: { type: SYNC_PUSH_TYPE }, collapseId: SYNC_PUSH_TYPE };
+
+/** Enqueues one `sendSyncPushes` task per range of token ids, without reading the tokens. */
+export async function enqueueSyncPushes({ firestore, enqueueTask }) {
+  const deviceCount = (await getPushTokensRef(firestore).count().get()).data().count;
+  const shardCount = Math.ceil(deviceCount / DEVICES_PER_TASK);
+  const shards = Array.from({ length: shardCount }, (_, shardIndex) => ({
+    shardIndex,
+    shardCount,
+  }));
+  const limit = pLimit(ENQUEUE_CONCURRENCY);
+  await Promise.all(shards.map((shard) => limit(() => enqueueTask('sendSyncPushes', shard))));
+}
+
+function getShardStartId(shardIndex, shardCount) {
+  const prefix = Math.floor((shardIndex * SHARD_PREFIX_COUNT) / shardCount);
+  return prefix.toString(16).padStart(SHARD_PREFIX_LENGTH, '0');
+}
+
+function buildShardQuery(firestore, { shardIndex, shardCount }) {
+  const query = getPushTokensRef(firestore)
+    .orderBy(FieldPath.documentId())
+    .startAt(getShardStartId(shardIndex, shardCount));
+  return shardIndex + 1 < shardCount
+    ? query.endBefore(getShardStartId(shardIndex + 1, shardCount))
+    : query;
+}
+
+/**
+ * Sends the silent push that starts a background sync to each device of a shard. It throws after a
+ * delivery failure so that the queue retries; a device that gets the push twice still notifies once.
+ */
+export async function sendSyncPushesToShard(dependencies, shard) {
+  const { docs } = await buildShardQuery(dependencies.firestore, shard).get();
+  const outcomes = await Promise.all(
+    docs.map((document) => sendPushToDevice(dependencies, document.data(), SYNC_MESSAGE)),
+  );
+  const failureCount = outcomes.filter((outcome) => outcome === 'failed').length;
+  if (failureCount > 0) {
+    throw new Error(
+      `${failureCount} of ${docs.length} pushes failed in shard ${shard.shardIndex}.`,
+    );
+  }
+}
