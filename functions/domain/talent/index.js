@@ -1,0 +1,5 @@
+export { CALCULATOR_LIMITS, calculateJuniorOutlook, parseCalculatorInput } from './calculator.js';
+export { fitJuniorLevels, getFittedLevel } from './juniorFit.js';
+export { estimateJuniorTalent } from './juniorTalent.js';
+export { MIN_OBSERVED_WEEKS, USUAL_TALENT_RANGE } from './scale.js';
+export { estimateSeniorTalent } from './seniorTalent.js';
