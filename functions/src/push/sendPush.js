@@ -1,3 +1,4 @@
+import countBy from 'lodash/countBy.js';
 import { readUser } from '../platform/index.js';
 import { translatePush } from './texts.js';
 import { deletePushToken, readPushTokensOfUser } from './tokens.js';
@@ -19,13 +20,18 @@ export async function sendPushToDevice({ firestore, pushSender, logger }, device
   }
 }
 
+export function countOutcomes(outcomes) {
+  const { sent = 0, failed = 0 } = countBy(outcomes);
+  return { sentCount: sent, failedCount: failed };
+}
+
 /**
  * Shows a notification on every device of a user who has not turned `kind` off.
  *
  * @param push.messageKey A key of ./locales with a `title` and a `body`, which interpolate `values`.
  * @param push.target `{route, params?}`: the screen that a tap opens.
  * @param push.collapseId A later push with the same id replaces this one on the device.
- * @returns The number of devices whose provider accepted the push.
+ * @returns `{sentCount, failedCount}`, in devices. A failed push is worth a retry.
  */
 export async function sendPushToUser(
   dependencies,
@@ -33,7 +39,7 @@ export async function sendPushToUser(
   { kind, messageKey, values, target, collapseId },
 ) {
   const user = await readUser(dependencies.firestore, uid);
-  if (!user?.notifications[kind]) return 0;
+  if (!user?.notifications[kind]) return countOutcomes([]);
 
   const documents = await readPushTokensOfUser(dependencies.firestore, uid);
   const outcomes = await Promise.all(
@@ -51,5 +57,5 @@ export async function sendPushToUser(
       });
     }),
   );
-  return outcomes.filter((outcome) => outcome === 'sent').length;
+  return countOutcomes(outcomes);
 }

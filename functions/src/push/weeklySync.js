@@ -1,7 +1,7 @@
 import { FieldPath } from 'firebase-admin/firestore';
 import pLimit from 'p-limit';
 import { SYNC_PUSH_TYPE } from '../../domain/autoSync.js';
-import { sendPushToDevice } from './sendPush.js';
+import { countOutcomes, sendPushToDevice } from './sendPush.js';
 import { getPushTokensRef } from './tokens.js';
 
 export const DEVICES_PER_TASK = 25;
@@ -46,10 +46,8 @@ export async function sendSyncPushesToShard(dependencies, shard) {
   const outcomes = await Promise.all(
     docs.map((document) => sendPushToDevice(dependencies, document.data(), SYNC_MESSAGE)),
   );
-  const failureCount = outcomes.filter((outcome) => outcome === 'failed').length;
-  if (failureCount > 0) {
-    throw new Error(
-      `${failureCount} of ${docs.length} pushes failed in shard ${shard.shardIndex}.`,
-    );
+  const { failedCount } = countOutcomes(outcomes);
+  if (failedCount > 0) {
+    throw new Error(`${failedCount} of ${docs.length} pushes failed in shard ${shard.shardIndex}.`);
   }
 }
