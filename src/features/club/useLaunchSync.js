@@ -1,0 +1,20 @@
+import { useEffect } from 'react';
+import { MINUTE_MS } from '../../../functions/domain/calendar.js';
+import { useUserScope } from '../../hooks/useUserScope';
+import { useSession } from '../session/useSession';
+import { clubStore } from './clubStore';
+import { startSync } from './syncClub';
+
+const MAX_DATA_AGE_MS = 30 * MINUTE_MS;
+
+/** Syncs after a sign-in, and at start if the cached data is incomplete or old. */
+export function useLaunchSync() {
+  const scope = useUserScope();
+  const isNewSignIn = useSession((state) => state.isNewSignIn);
+  useEffect(() => {
+    const { cursor, backfill, lastSyncedAt } = scope.getStore(clubStore).getState();
+    const isIncomplete = cursor === null || backfill !== null;
+    if (isNewSignIn || isIncomplete || Date.now() - lastSyncedAt > MAX_DATA_AGE_MS)
+      startSync(scope);
+  }, [scope, isNewSignIn]);
+}

@@ -1,0 +1,36 @@
+// Hermes has no Intl.PluralRules, and i18next would silently apply English rules.
+import 'intl-pluralrules';
+import { createInstance } from 'i18next';
+import { initReactI18next } from 'react-i18next';
+import { LANGUAGES } from '../../functions/domain/limits.js';
+import { en } from './en';
+
+const FALLBACK_LANGUAGE = 'en';
+
+export const i18n = createInstance();
+
+i18n.use(initReactI18next).init({
+  resources: { en: { translation: en } },
+  lng: FALLBACK_LANGUAGE,
+  fallbackLng: FALLBACK_LANGUAGE,
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+/**
+ * The locale for `chosenLanguage` or, if that is null, for the first supported one of the phone's
+ * `locales`. It keeps the phone's region, which decides how dates and numbers are written.
+ */
+export function resolveLocale(chosenLanguage, locales) {
+  const phoneLanguage = locales
+    .map((locale) => locale.languageCode)
+    .find((code) => LANGUAGES.includes(code));
+  const language = chosenLanguage ?? phoneLanguage ?? FALLBACK_LANGUAGE;
+  const regionCode = locales.find((locale) => locale.languageCode === language)?.regionCode;
+  return regionCode ? `${language}-${regionCode}` : language;
+}
+
+export function applyLanguage(chosenLanguage, locales) {
+  const locale = resolveLocale(chosenLanguage, locales);
+  if (locale !== i18n.language) i18n.changeLanguage(locale);
+}

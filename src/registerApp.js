@@ -1,0 +1,18 @@
+import { registerRootComponent } from 'expo';
+import { preventAutoHideAsync } from 'expo-splash-screen';
+import { App } from '../App';
+import { createSession } from './features/session/createSession';
+
+/** Starts the app on `services`, with `overlay` drawn above it. Call it at module scope. */
+export function registerApp(services, overlay = null) {
+  const session = createSession(services);
+  preventAutoHideAsync();
+  registerRootComponent(function Root() {
+    return (
+      <>
+        <App services={services} session={session} />
+        {overlay}
+      </>
+    );
+  });
+}

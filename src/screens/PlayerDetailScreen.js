@@ -1,0 +1,3 @@
+export function PlayerDetailScreen() {
+  return null;
+}

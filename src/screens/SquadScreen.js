@@ -1,0 +1,3 @@
+export function SquadScreen() {
+  return null;
+}

@@ -1,0 +1,3 @@
+import { NOW } from './clubFixture';
+
+beforeEach(() => jest.useFakeTimers({ now: NOW }));
