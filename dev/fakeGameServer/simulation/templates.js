@@ -73,14 +73,13 @@ function createPlayerWithReports(club, profile, historyWeekCount) {
     weekCount: Math.min(weekCount, historyWeekCount - leftWeeksAgo),
     getTrainingTypes: (weeksAgo) => getScriptedTrainingTypes(weeksAgo + leftWeeksAgo),
   };
-  const createReports = (candidate) =>
-    createPastReports(createRandom(`${player.firstName} ${player.surname}`), candidate, history);
+  const random = createRandom(`${player.firstName} ${player.surname}`);
   return {
     ...player,
     id: club.createId(),
     age: getAgeAtWeek({ age: player.age, week: history.lastWeek }, club.simulatedDay.week),
     youthTeamId: isHomegrown ? club.teamId : 0,
-    reports: createReports(player),
+    reports: createPastReports(random, player, history),
   };
 }
 
@@ -108,7 +107,7 @@ export function createSimulatedClub({ template = 'established', ...options }) {
 
   const profiles =
     playerCount === undefined
-      ? createScriptedPlayers()
+      ? createScriptedPlayers(club.lastTrainingWeek)
       : createRandomPlayers(club, { playerCount, historyWeekCount });
   const [formerProfiles, currentProfiles] = partition(profiles, 'leftWeeksAgo');
   const createPlayer = (profile) => createPlayerWithReports(club, profile, historyWeekCount);
