@@ -1,0 +1,9 @@
+export { getAbsenceReason, isProbablySuspended, isShortOfMinutes } from './availability.js';
+export {
+  assignPlayerToSlot,
+  createLineUp,
+  describeLineUp,
+  LINE_UP_MODES,
+  rankCandidates,
+} from './lineUp.js';
+export { SHAPES } from './shapes.js';
