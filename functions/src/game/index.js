@@ -10,3 +10,5 @@ export {
   parseTrainingReports,
 } from './trainingReports.js';
 export { fetchAssignments, fetchTrainingTypes, parseAssignments } from './trainingSetup.js';
+export { parseMatchReport } from './matchReport.js';
+export { fetchMatches } from './matches.js';

@@ -8,12 +8,12 @@ import { POSITIONS } from '../../domain/positions.js';
 import {
   fetchAssignments,
   fetchJuniors,
+  fetchMatches,
   fetchSquad,
   fetchTeamTraining,
   fetchTrainers,
   fetchTrainingTypes,
 } from '../game/index.js';
-import { fetchMatches } from '../game/matches.js';
 
 const UNREADABLE_RESPONSE_CODES = ['game_response_invalid', 'not_found', 'plus_required'];
 const EMPTY_CLUB = {

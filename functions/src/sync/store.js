@@ -23,6 +23,10 @@ function toRecord(snapshot) {
   return record;
 }
 
+function indexById(records) {
+  return new Map(records.map((record) => [record.id, record]));
+}
+
 /** Access to one user's synced game data. `kind` is 'players' or 'juniors'. */
 export function createSyncStore(firestore, uid) {
   const userRef = getUserRef(firestore, uid);
@@ -38,11 +42,19 @@ export function createSyncStore(firestore, uid) {
     return (await getCollection(kind).where('version', '>', sinceVersion).get()).docs.map(toRecord);
   }
 
-  async function readRecords(transaction, kind, ids) {
-    if (ids.length === 0) return new Map();
-    const snapshots = await transaction.getAll(...ids.map((id) => getRecordRef(kind, id)));
-    const records = snapshots.filter((snapshot) => snapshot.exists).map(toRecord);
-    return new Map(records.map((record) => [record.id, record]));
+  async function readRecordsOfKind(reader, kind, ids) {
+    if (ids.length === 0) return [];
+    const snapshots = await reader.getAll(...ids.map((id) => getRecordRef(kind, id)));
+    return snapshots.filter((snapshot) => snapshot.exists).map(toRecord);
+  }
+
+  /** Reads the existing records among `ids`; both are `{players, juniors}`. */
+  async function readRecords(ids, reader = firestore) {
+    const [players, juniors] = await Promise.all([
+      readRecordsOfKind(reader, 'players', ids.players),
+      readRecordsOfKind(reader, 'juniors', ids.juniors),
+    ]);
+    return { players, juniors };
   }
 
   /**
@@ -57,12 +69,8 @@ export function createSyncStore(firestore, uid) {
       const [user, stateSnapshot] = await transaction.getAll(userRef, stateRef);
       if (!user.exists) throw new BackendError('unauthenticated', 'The account has been deleted.');
       const state = stateSnapshot.data() ?? INITIAL_STATE;
-      const ids = selectIds(state);
-      const [players, juniors] = await Promise.all([
-        readRecords(transaction, 'players', ids.players),
-        readRecords(transaction, 'juniors', ids.juniors),
-      ]);
-      const stored = { state, players, juniors };
+      const { players, juniors } = await readRecords(selectIds(state), transaction);
+      const stored = { state, players: indexById(players), juniors: indexById(juniors) };
       const change = computeChange(stored);
       if (!change) return state;
 
@@ -81,5 +89,5 @@ export function createSyncStore(firestore, uid) {
     });
   }
 
-  return { readState, readChangedRecords, update };
+  return { readState, readChangedRecords, readRecords, update };
 }
