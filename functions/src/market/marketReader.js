@@ -1,5 +1,4 @@
 import uniqBy from 'lodash/uniqBy.js';
-import { getCountryCurrency } from '../../domain/currency.js';
 import { estimateRoughTalent } from '../../domain/market/potential.js';
 import { verifyGameSession } from '../game/index.js';
 import { fetchPlayerListings, fetchTrainerListings } from '../game/market.js';
@@ -8,7 +7,7 @@ import { createSharedCopies } from './sharedCopy.js';
 import { collectSoldPrices } from './soldPrices.js';
 
 export function hasKnownCurrency(user) {
-  return getCountryCurrency(user.countryCode) !== null;
+  return user.currency.rate !== null;
 }
 
 /** Amounts of a country without a rate cannot be converted, so that country has its own copy. */
