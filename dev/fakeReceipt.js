@@ -1,0 +1,27 @@
+import { DAY_MS } from '../functions/domain/calendar.js';
+
+const RECEIPT_PREFIX = 'fake-receipt:';
+
+export const PLAN_DURATIONS_MS = { monthly: 30 * DAY_MS, yearly: 365 * DAY_MS };
+
+/** Encodes `{subscriptionId, expiresAt}` as a receipt that only the fake verifier accepts. */
+export function createFakeReceipt({ subscriptionId, expiresAt }) {
+  return `${RECEIPT_PREFIX}${subscriptionId}:${expiresAt}`;
+}
+
+/** The inverse of `createFakeReceipt`; null for any other string. */
+export function parseFakeReceipt(receipt) {
+  const match = new RegExp(`^${RECEIPT_PREFIX}([\\w-]+):(\\d+)$`).exec(receipt);
+  return match && { subscriptionId: match[1], expiresAt: Number(match[2]) };
+}
+
+/**
+ * A receipt for `syncEntitlement` that makes a test account premium without a purchase.
+ * A later receipt for the same `gameUserId` replaces `expiresAt`, so a past time ends premium.
+ */
+export function createPremiumReceipt(
+  gameUserId,
+  expiresAt = Date.now() + PLAN_DURATIONS_MS.yearly,
+) {
+  return createFakeReceipt({ subscriptionId: `account-${gameUserId}`, expiresAt });
+}
