@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto';
+import { GrpcStatus } from 'firebase-admin/firestore';
 import range from 'lodash/range.js';
 import sortBy from 'lodash/sortBy.js';
 import { compressJson, decompressJson } from './compression.js';
 
 // Below Firestore's limit of 1 MiB per document.
 const CHUNK_BYTES = 900_000;
+const CONFLICT_CODES = [GrpcStatus.FAILED_PRECONDITION, GrpcStatus.ALREADY_EXISTS];
 const INITIAL_STATE = { revision: null, refreshedAt: 0, leaseExpiresAt: 0 };
 
 export function getCopyRef(firestore, copyId) {
@@ -30,10 +32,9 @@ export function createCopyStore(firestore, copyId) {
   const copyRef = getCopyRef(firestore, copyId);
   let cached = null;
 
-  const toState = (snapshot) => ({ ...INITIAL_STATE, ...snapshot.data() });
-
   async function readState() {
-    return toState(await copyRef.get());
+    const snapshot = await copyRef.get();
+    return { ...INITIAL_STATE, ...snapshot.data(), updateTime: snapshot.updateTime };
   }
 
   /** The content of `state.revision` or of a later one, or null if nothing has been written. */
@@ -62,15 +63,16 @@ export function createCopyStore(firestore, copyId) {
     cached = { revision, content };
   }
 
-  /** Takes the exclusive right to refresh. Fails if another caller has changed `state` since. */
-  function acquireLease(state, leaseExpiresAt) {
-    return firestore.runTransaction(async (transaction) => {
-      const current = toState(await transaction.get(copyRef));
-      if (current.revision !== state.revision || current.leaseExpiresAt !== state.leaseExpiresAt)
-        return false;
-      transaction.set(copyRef, { leaseExpiresAt }, { merge: true });
+  /** Takes the exclusive right to refresh. Returns false if another caller has changed `state`. */
+  async function acquireLease({ updateTime }, leaseExpiresAt) {
+    try {
+      if (updateTime) await copyRef.update({ leaseExpiresAt }, { lastUpdateTime: updateTime });
+      else await copyRef.create({ leaseExpiresAt });
       return true;
-    });
+    } catch (error) {
+      if (CONFLICT_CODES.includes(error.code)) return false;
+      throw error;
+    }
   }
 
   function setLeaseExpiry(leaseExpiresAt) {
