@@ -29,7 +29,7 @@ function createPlans({ languageTag, regionCode }) {
 }
 
 function toEntitlement(subscription) {
-  return { planId: subscription.planId, receipt: createFakeReceipt(subscription) };
+  return { receipt: createFakeReceipt(subscription) };
 }
 
 /**

@@ -4,15 +4,15 @@ const RECEIPT_PREFIX = 'fake-receipt:';
 
 export const PLAN_DURATIONS_MS = { monthly: 30 * DAY_MS, yearly: 365 * DAY_MS };
 
-/** Encodes `{subscriptionId, expiresAt}` as a receipt that only the fake verifier accepts. */
-export function createFakeReceipt({ subscriptionId, expiresAt }) {
-  return `${RECEIPT_PREFIX}${subscriptionId}:${expiresAt}`;
+/** Encodes `{subscriptionId, planId, expiresAt}` as a receipt that only the fake verifier accepts. */
+export function createFakeReceipt({ subscriptionId, planId, expiresAt }) {
+  return `${RECEIPT_PREFIX}${subscriptionId}:${planId}:${expiresAt}`;
 }
 
 /** The inverse of `createFakeReceipt`; null for any other string. */
 export function parseFakeReceipt(receipt) {
-  const match = new RegExp(`^${RECEIPT_PREFIX}([\\w-]+):(\\d+)$`).exec(receipt);
-  return match && { subscriptionId: match[1], expiresAt: Number(match[2]) };
+  const match = new RegExp(`^${RECEIPT_PREFIX}([\\w-]+):(monthly|yearly):(\\d+)$`).exec(receipt);
+  return match && { subscriptionId: match[1], planId: match[2], expiresAt: Number(match[3]) };
 }
 
 /**
@@ -23,5 +23,9 @@ export function createPremiumReceipt(
   gameUserId,
   expiresAt = Date.now() + PLAN_DURATIONS_MS.yearly,
 ) {
-  return createFakeReceipt({ subscriptionId: `account-${gameUserId}`, expiresAt });
+  return createFakeReceipt({
+    subscriptionId: `account-${gameUserId}`,
+    planId: 'yearly',
+    expiresAt,
+  });
 }

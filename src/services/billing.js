@@ -6,7 +6,6 @@
  * @property {string} formattedMonthlyPrice `price` per month, in the same format.
  *
  * @typedef {object} Entitlement
- * @property {'monthly' | 'yearly'} planId
  * @property {string} receipt Opaque proof of purchase for `syncEntitlement`; it changes on renewal.
  *
  * @typedef {object} BillingService Every method rejects when the store fails.

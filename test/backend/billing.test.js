@@ -16,7 +16,11 @@ const syncReceipt = (user, receipt) => backend.call(user, 'syncEntitlement', { r
 const syncSubscription = (user, subscription) => syncReceipt(user, createFakeReceipt(subscription));
 
 function createSubscription(remainingMs = DAY_MS) {
-  return { subscriptionId: randomUUID(), expiresAt: backend.clock.getNow() + remainingMs };
+  return {
+    subscriptionId: randomUUID(),
+    planId: 'monthly',
+    expiresAt: backend.clock.getNow() + remainingMs,
+  };
 }
 
 async function hasPremium(user) {
@@ -27,7 +31,11 @@ test('an accepted receipt grants premium until its expiry', async () => {
   const user = await signIn();
   const subscription = createSubscription();
   const entitlement = await syncSubscription(user, subscription);
-  assert.deepEqual(entitlement, { isPremium: true, premiumExpiresAt: subscription.expiresAt });
+  assert.deepEqual(entitlement, {
+    isPremium: true,
+    premiumExpiresAt: subscription.expiresAt,
+    premiumPlanId: 'monthly',
+  });
   assert.equal(await hasPremium(user), true);
 });
 

@@ -170,6 +170,7 @@ describe('user settings', () => {
   const INVALID_UPDATES = {
     isPremium: { isPremium: true },
     premiumExpiresAt: { premiumExpiresAt: Date.UTC(2100, 0, 1) },
+    premiumPlanId: { premiumPlanId: 'yearly' },
     teamId: { teamId: 71 },
     gameUserId: { gameUserId: 8 },
     createdAt: { createdAt: 1 },

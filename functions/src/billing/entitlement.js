@@ -1,3 +1,4 @@
+import maxBy from 'lodash/maxBy.js';
 import { BackendError, createKeyedHash, getUserRef } from '../platform/index.js';
 
 async function verifyReceipt({ receiptVerifier }, receipt) {
@@ -14,7 +15,7 @@ async function verifyReceipt({ receiptVerifier }, receipt) {
  */
 export async function applyReceipt(dependencies, user, receipt) {
   const { firestore, getNow } = dependencies;
-  const { subscriptionId, expiresAt } = await verifyReceipt(dependencies, receipt);
+  const { subscriptionId, planId, expiresAt } = await verifyReceipt(dependencies, receipt);
   const accountHash = createKeyedHash(dependencies, 'subscriber', user.gameUserId);
   const subscriptions = firestore.collection('subscriptions');
   const subscriptionRef = subscriptions.doc(
@@ -28,13 +29,18 @@ export async function applyReceipt(dependencies, user, receipt) {
     }
     // A lapsed subscription on one phone must not end an active one that was bought on another.
     const { docs } = await transaction.get(subscriptions.where('accountHash', '==', accountHash));
-    const otherExpiryTimes = docs
+    const otherSubscriptions = docs
       .filter((snapshot) => snapshot.id !== subscriptionRef.id)
-      .map((snapshot) => snapshot.get('expiresAt'));
-    const premiumExpiresAt = Math.max(expiresAt, ...otherExpiryTimes);
-    const entitlement = { isPremium: premiumExpiresAt > getNow(), premiumExpiresAt };
+      .map((snapshot) => snapshot.data());
+    const subscription = { accountHash, planId, expiresAt };
+    const latest = maxBy([subscription, ...otherSubscriptions], 'expiresAt');
+    const entitlement = {
+      isPremium: latest.expiresAt > getNow(),
+      premiumExpiresAt: latest.expiresAt,
+      premiumPlanId: latest.planId,
+    };
 
-    transaction.set(subscriptionRef, { accountHash, expiresAt });
+    transaction.set(subscriptionRef, subscription);
     transaction.update(getUserRef(firestore, user.id), entitlement);
     return entitlement;
   });

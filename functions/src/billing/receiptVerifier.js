@@ -1,8 +1,12 @@
 /**
+ * @typedef {object} Subscription
+ * @property {string} subscriptionId The same across renewals.
+ * @property {'monthly' | 'yearly'} planId
+ * @property {number} expiresAt The store's current value, in epoch milliseconds.
+ *
  * @typedef {object} ReceiptVerifier
- * @property {(receipt: string) => Promise<{subscriptionId: string, expiresAt: number} | null>} verifyReceipt
+ * @property {(receipt: string) => Promise<Subscription | null>} verifyReceipt
  *   Resolves to null when the store rejects `receipt`, and throws when the store is unreachable.
- *   `subscriptionId` stays the same across renewals; `expiresAt` is the store's current value.
  */
 
 /**
