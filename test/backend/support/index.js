@@ -30,6 +30,10 @@ function createClock() {
     advance(durationMs) {
       offsetMs += durationMs;
     },
+    /** Moves to the start of a throttle window, so that a test cannot straddle two. */
+    advanceToNextWindow(windowMs) {
+      offsetMs += windowMs - ((Date.now() + offsetMs) % windowMs);
+    },
   };
 }
 
