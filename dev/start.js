@@ -1,7 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
 import { LOOPBACK_HOST, PORTS } from './addresses.js';
-import { seedBackend } from './seed.js';
 import { checkBackendPrerequisites, startBackend } from './stack/backend.js';
 import { EMULATOR_LOG_FILE } from './stack/emulators.js';
 import { startMetro } from './stack/expo.js';
@@ -9,7 +8,6 @@ import { checkPortsAreFree } from './stack/prerequisites.js';
 import { resolveRecordedDirectory } from './stack/recordedDirectory.js';
 import { SetupError } from './stack/setupError.js';
 import { supervise } from './stack/supervisor.js';
-import { RECORDED_ACCOUNTS, TEST_ACCOUNTS } from './testAccounts.js';
 
 const ALL_INTERFACES = '0.0.0.0';
 
@@ -65,18 +63,14 @@ await supervise(async () => {
   const host = isLan ? ALL_INTERFACES : LOOPBACK_HOST;
   const address = isLan ? findLanAddress() : LOOPBACK_HOST;
   const recordedDirectory = options.recorded && resolveRecordedDirectory(options.recorded);
-  const accounts = recordedDirectory
-    ? [...TEST_ACCOUNTS, ...Object.values(RECORDED_ACCOUNTS)]
-    : TEST_ACCOUNTS;
 
   await checkBackendPrerequisites(host);
   await checkPortsAreFree({ Metro: PORTS.metro }, host);
-  const emulators = await startBackend({ host, recordedDirectory });
-  await seedBackend(accounts);
+  const backend = await startBackend({ host, recordedDirectory });
   const metro = await startMetro({ isLan, address });
-  printSummary({ address, isLan, accounts });
+  printSummary({ address, isLan, accounts: backend.accounts });
 
-  const emulatorFailure = emulators.exited.then(() => {
+  const emulatorFailure = backend.exited.then(() => {
     throw new SetupError(`The emulators stopped. See ${EMULATOR_LOG_FILE}.`);
   });
   return Promise.race([metro.exited, emulatorFailure]);
