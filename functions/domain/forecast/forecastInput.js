@@ -7,7 +7,7 @@ import { getTrainingPlan } from './trainingPlan.js';
  * player always reaches the latest training: if no row does, his present skills are appended.
  */
 export function getForecastInput(player, club) {
-  const history = player.encodedHistory ? decodeHistory(player.encodedHistory) : [];
+  const history = player.history ?? decodeHistory(player.encodedHistory);
   const trainingPlan = getTrainingPlan(player, club);
   const week = club.lastTrainingWeek;
   if (history.length > 0 && (player.isFormer || history[history.length - 1].week >= week)) {

@@ -1,1 +1,3 @@
-export const forecastRoutes = [];
+import { TrainingPlannerScreen } from '../../screens/TrainingPlannerScreen';
+
+export const forecastRoutes = [{ name: 'TrainingPlanner', component: TrainingPlannerScreen }];

@@ -1,0 +1,175 @@
+import { Fragment, memo, useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Circle, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
+import { PROJECTION_WEEKS } from '../../../functions/domain/forecast/index.js';
+import { Row, Text } from '../../components';
+import { colors, radii, spacing, typography, withAlpha } from '../../theme';
+import { CHART_HEIGHT, layOutChart } from './chartLayout';
+
+const LINE_WIDTH = 2.5;
+const CHANGE_RADIUS = 4;
+const MARKER_SIZE = 24;
+const RANGE_COLOR = withAlpha(colors.accent, 0.16);
+const LABEL_STYLE = {
+  fill: colors.secondary,
+  fontFamily: typography.small.fontFamily,
+  fontSize: typography.small.fontSize,
+};
+const LABEL_Y = CHART_HEIGHT - spacing.sm;
+
+function Axes({ layout: { plot, gridLevels, birthdays, getX, getY } }) {
+  const { t } = useTranslation();
+  const verticalLine = { y1: plot.top - spacing.sm, y2: plot.bottom + spacing.sm };
+  return (
+    <>
+      {gridLevels.map((level) => (
+        <Fragment key={level}>
+          <Line
+            x1={plot.left}
+            x2={plot.right}
+            y1={getY(level)}
+            y2={getY(level)}
+            stroke={colors.divider}
+            strokeDasharray="3 4"
+          />
+          <SvgText {...LABEL_STYLE} x={0} y={getY(level) + spacing.xs}>
+            {level}
+          </SvgText>
+        </Fragment>
+      ))}
+      {birthdays.map(({ x, age, isLabelled }) => (
+        <Fragment key={age}>
+          <Line {...verticalLine} x1={x} x2={x} stroke={colors.divider} />
+          {isLabelled && (
+            <SvgText {...LABEL_STYLE} x={x} y={LABEL_Y} textAnchor="middle">
+              {t('forecast.chart.age', { age })}
+            </SvgText>
+          )}
+        </Fragment>
+      ))}
+      <Line {...verticalLine} x1={getX(0)} x2={getX(0)} stroke={colors.fieldBorder} />
+      <SvgText {...LABEL_STYLE} fill={colors.text} x={getX(0)} y={LABEL_Y} textAnchor="middle">
+        {t('forecast.now')}
+      </SvgText>
+    </>
+  );
+}
+
+// Memoised, so that the slider moves only the marker.
+const Plot = memo(function Plot({ layout, width }) {
+  const line = { fill: 'none', strokeWidth: LINE_WIDTH, strokeLinejoin: 'round' };
+  return (
+    <Svg aria-hidden width={width} height={CHART_HEIGHT}>
+      <Axes layout={layout} />
+      {layout.ranges.map((range) => (
+        <Rect key={range.y} {...range} fill={RANGE_COLOR} />
+      ))}
+      <Path {...line} d={layout.projectionPath} stroke={colors.accent} strokeDasharray="5 4" />
+      {layout.gapPath !== '' && (
+        <Path
+          {...line}
+          d={layout.gapPath}
+          stroke={colors.secondary}
+          strokeDasharray="0.1 5"
+          strokeLinecap="round"
+        />
+      )}
+      <Path {...line} d={layout.historyPath} stroke={colors.text} strokeLinecap="round" />
+      {layout.changes.map(({ x, y, isPop }) => (
+        <Circle
+          key={x}
+          cx={x}
+          cy={y}
+          r={CHANGE_RADIUS}
+          fill={isPop ? colors.positive : colors.negative}
+        />
+      ))}
+    </Svg>
+  );
+});
+
+const Legend = memo(function Legend({ hasDrop }) {
+  const { t } = useTranslation();
+  const entries = ['pop', ...(hasDrop ? ['drop'] : []), 'projection', 'range'];
+  return (
+    <Row aria-hidden wrap gap="md" justify="center" style={styles.legend}>
+      {entries.map((entry) => (
+        <Row key={entry} gap="xs">
+          <View style={styles[entry]} />
+          <Text variant="small" tone="secondary">
+            {t(`forecast.chart.legend.${entry}`)}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+});
+
+/** One skill's `history` and projection, with a marker `weeks` ahead. */
+export function ForecastChart({ history, skillForecast, weeks }) {
+  const { t } = useTranslation();
+  const [width, setWidth] = useState(0);
+  const layout = useMemo(
+    () => layOutChart({ history, skillForecast, width }),
+    [history, skillForecast, width],
+  );
+  const { skill, level, projectedLevels } = skillForecast;
+  const markerPosition = {
+    left: layout.getX(weeks) - MARKER_SIZE / 2,
+    top: layout.getY(projectedLevels[weeks - 1]) - MARKER_SIZE / 2,
+  };
+  const summary = t('forecast.chart.summary', {
+    skill: t(`skills.names.${skill}`),
+    level,
+    weeks: PROJECTION_WEEKS,
+    projectedLevel: projectedLevels[PROJECTION_WEEKS - 1],
+  });
+
+  return (
+    <View>
+      <View
+        accessible
+        role="img"
+        aria-label={summary}
+        style={styles.chart}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+      >
+        {width > 0 && (
+          <>
+            <Plot layout={layout} width={width} />
+            <View style={[styles.marker, markerPosition]} testID="forecast-marker">
+              <View style={styles.markerCore} />
+            </View>
+          </>
+        )}
+      </View>
+      <Legend hasDrop={layout.changes.some(({ isPop }) => !isPop)} />
+    </View>
+  );
+}
+
+const dot = { width: 2 * CHANGE_RADIUS, height: 2 * CHANGE_RADIUS, borderRadius: radii.round };
+const styles = StyleSheet.create({
+  chart: { height: CHART_HEIGHT },
+  marker: {
+    position: 'absolute',
+    width: MARKER_SIZE,
+    height: MARKER_SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: withAlpha(colors.accent, 0.3),
+  },
+  markerCore: {
+    width: MARKER_SIZE / 2,
+    height: MARKER_SIZE / 2,
+    borderRadius: radii.round,
+    backgroundColor: colors.text,
+  },
+  legend: { rowGap: spacing.xs },
+  pop: { ...dot, backgroundColor: colors.positive },
+  drop: { ...dot, backgroundColor: colors.negative },
+  projection: { width: spacing.sm, height: LINE_WIDTH, backgroundColor: colors.accent },
+  range: { width: spacing.md, height: spacing.sm, backgroundColor: withAlpha(colors.accent, 0.3) },
+});

@@ -1,0 +1,80 @@
+import Pause from 'lucide-react-native/icons/pause';
+import Trophy from 'lucide-react-native/icons/trophy';
+import { useTranslation } from 'react-i18next';
+import { Card, Column, Icon, ProgressRing, Row, Text } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { SOURCE_LOOKS } from './sourceLooks';
+import { useForecastText } from './useForecastText';
+
+const IDLE_RINGS = {
+  atCap: { icon: Trophy, tone: 'warning', progress: 1 },
+  notTrained: { icon: Pause, tone: 'secondary', progress: 0 },
+};
+
+function PopRing({ skillForecast }) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormat();
+  const { status, progress, isProgressKnown } = skillForecast;
+
+  if (progress === null) {
+    const { icon, ...ring } = IDLE_RINGS[status];
+    return (
+      <ProgressRing {...ring} label={t(`forecast.verdicts.pill.${status}`)}>
+        <Icon icon={icon} tone={ring.tone} size="iconLarge" />
+      </ProgressRing>
+    );
+  }
+  const percent = formatPercent(progress);
+  const isGuess = !isProgressKnown && status !== 'due';
+  return (
+    <ProgressRing
+      progress={progress}
+      tone={status === 'due' ? 'positive' : 'accent'}
+      label={t('forecast.progressLabel', { percent })}
+    >
+      <Text variant="figure" maxFontSizeMultiplier={1}>
+        {isGuess ? `~${percent}` : percent}
+      </Text>
+    </ProgressRing>
+  );
+}
+
+/** The answer of the Forecast segment: when one skill pops. Pressing it explains the estimate. */
+export function NextPopCard({ skillForecast, trainingPlan, onPress }) {
+  const { t } = useTranslation();
+  const text = useForecastText();
+  const { skill, level, source, weeksUntilPop } = skillForecast;
+  const hasPop = weeksUntilPop !== null;
+  const { icon, tone } = SOURCE_LOOKS[source];
+  return (
+    <Card
+      variant="highlighted"
+      onPress={onPress}
+      accessibilityHint={t('forecast.why.title')}
+      testID="next-pop"
+    >
+      <Row gap="lg">
+        <PopRing skillForecast={skillForecast} />
+        <Column flex gap="xxs">
+          <Text variant="label" tone="accent">
+            {hasPop
+              ? t('forecast.nextPop', { step: text.formatStep(skillForecast) })
+              : `${t(`skills.names.${skill}`)} ${level}`}
+          </Text>
+          <Text variant="figureLarge">{text.formatVerdict(skillForecast, 'headline')}</Text>
+          <Text variant="caption" tone="secondary">
+            {text.formatTiming(skillForecast, trainingPlan)}
+          </Text>
+          {hasPop && (
+            <Row gap="xs">
+              <Icon icon={icon} tone={tone} size="iconSmall" />
+              <Text variant="caption" tone={tone}>
+                {text.formatSource(skillForecast)}
+              </Text>
+            </Row>
+          )}
+        </Column>
+      </Row>
+    </Card>
+  );
+}

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import CalendarClock from 'lucide-react-native/icons/calendar-clock';
+import { useTranslation } from 'react-i18next';
+import { DividedList, EmptyState } from '../../components';
+import { PopRow } from './PopRow';
+import { useForecastText } from './useForecastText';
+import { UPCOMING_WEEK_COUNT } from './useUpcomingPops';
+
+/** Rows of `{player, pop}` that open the player. With `hasRange` each also names its likely range. */
+export function UpcomingPopList({ entries, hasRange = false }) {
+  const navigation = useNavigation();
+  const { formatStep, formatRange } = useForecastText();
+  return (
+    <DividedList>
+      {entries.map(({ player, pop }) => (
+        <PopRow
+          key={`${player.id}-${pop.skill}`}
+          skillForecast={pop}
+          title={player.name}
+          subtitle={hasRange ? `${formatStep(pop)} · ${formatRange(pop)}` : formatStep(pop)}
+          onPress={() => navigation.navigate('PlayerDetail', { playerId: player.id })}
+        />
+      ))}
+    </DividedList>
+  );
+}
+
+export function NoUpcomingPops({ isCompact }) {
+  const { t } = useTranslation();
+  return (
+    <EmptyState
+      isCompact={isCompact}
+      icon={CalendarClock}
+      title={t('forecast.upcoming.emptyTitle')}
+      message={t('forecast.upcoming.emptyMessage', { weeks: UPCOMING_WEEK_COUNT })}
+    />
+  );
+}

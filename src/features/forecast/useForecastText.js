@@ -1,0 +1,82 @@
+import { useTranslation } from 'react-i18next';
+import { getTrainingDate } from '../../../functions/domain/calendar.js';
+import { PROJECTION_WEEKS } from '../../../functions/domain/forecast/index.js';
+import { useFormat } from '../../hooks/useFormat';
+import { useClub } from '../club/useClub';
+
+/** The wording of a skill forecast, shared by every screen that shows one. */
+export function useForecastText() {
+  const { t } = useTranslation();
+  const { formatDate, formatLongDate, formatNumber } = useFormat();
+  const club = useClub();
+
+  /** The date of the training `weeks` ahead. Far dates have a year. */
+  function formatTrainingDate(weeks) {
+    const format = weeks > PROJECTION_WEEKS / 2 ? formatLongDate : formatDate;
+    return format(getTrainingDate(club, weeks));
+  }
+
+  /** "Passing 10 → 11" */
+  function formatStep({ skill, level }, nextLevel = level + 1) {
+    return t('forecast.step', { skill: t(`skills.names.${skill}`), level, nextLevel });
+  }
+
+  /** "1–2 weeks" */
+  function formatRange({ earliestWeeks, latestWeeks }) {
+    const earliest = Math.max(1, earliestWeeks);
+    if (earliest === latestWeeks) return t('common.weeks', { count: latestWeeks });
+    return t('forecast.range', { earliest, count: latestWeeks });
+  }
+
+  /** "Thu 14 Jan · 1–2 weeks", or why the skill has no date. */
+  function formatTiming(skillForecast, trainingPlan) {
+    const { skill, status, weeksUntilPop } = skillForecast;
+    if (status === 'atCap') return t('forecast.reasons.atCap');
+    if (status === 'notTrained') {
+      if (skill === 'keeper' && trainingPlan.position !== 'GK')
+        return t('forecast.reasons.outfield');
+      return t(
+        trainingPlan.trainingKind === 'none'
+          ? 'forecast.reasons.noSlot'
+          : 'forecast.reasons.noMinutes',
+      );
+    }
+    if (weeksUntilPop > PROJECTION_WEEKS) return t('forecast.reasons.distant');
+    return t('forecast.timing', {
+      date: formatTrainingDate(weeksUntilPop),
+      range: formatRange(skillForecast),
+    });
+  }
+
+  /** "Likely in 3 weeks" for `style` 'headline', "3 weeks" for 'pill'. */
+  function formatVerdict({ status, weeksUntilPop }, style) {
+    if (status === 'growing' && weeksUntilPop > PROJECTION_WEEKS) {
+      return t(`forecast.verdicts.${style}.distant`, { weeks: PROJECTION_WEEKS });
+    }
+    if (status === 'growing')
+      return t(`forecast.verdicts.${style}.growing`, { count: weeksUntilPop });
+    return t(`forecast.verdicts.${style}.${status}`);
+  }
+
+  function formatSource({ source, sampleSize }) {
+    if (source === 'default') return t('forecast.sources.default');
+    return t(`forecast.sources.${source}`, { count: sampleSize, size: formatNumber(sampleSize) });
+  }
+
+  /** "Advanced training in passing" */
+  function formatTraining({ trainedSkill, trainingKind }) {
+    if (trainingKind === 'none') return t('forecast.training.none');
+    if (!trainedSkill) return t('forecast.training.general');
+    return t(`forecast.training.${trainingKind}`, { skill: t(`skills.inline.${trainedSkill}`) });
+  }
+
+  return {
+    formatTrainingDate,
+    formatStep,
+    formatRange,
+    formatTiming,
+    formatVerdict,
+    formatSource,
+    formatTraining,
+  };
+}
