@@ -168,8 +168,6 @@ const RULES = {
   woodwork: measureWoodwork,
 };
 
-export const FACTOR_TYPES = Object.keys(RULES);
-
 /**
  * Everything that helped `side`, as `{ type, size, figures }`. In `figures`, a `rival` prefix marks
  * the other side's value.

@@ -1,7 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 
-/** Number of matches in a form strip. */
-export const FORM_MATCH_COUNT = 5;
+const RECENT_MATCH_COUNT = 5;
 
 /** Number of reports that one `checkWalkovers` call may read. */
 export const MAX_WALKOVER_CHECK_COUNT = 30;
@@ -45,10 +44,15 @@ export function getRecentMatches(matches) {
   const playedMatches = getPlayedMatches(matches);
   const competitiveMatches = playedMatches.filter(isCompetitive);
   const candidates = competitiveMatches.length > 0 ? competitiveMatches : playedMatches;
-  return candidates.slice(-FORM_MATCH_COUNT);
+  return candidates.slice(-RECENT_MATCH_COUNT);
 }
 
 /** Whether the score allows a walkover. Only the match report can confirm one. */
 export function isPossibleWalkover({ status, goalsFor, goalsAgainst }) {
   return status === 'played' && (goalsFor === 0) !== (goalsAgainst === 0);
+}
+
+/** The score as `{ home, away }`. */
+export function getScore({ isHome, goalsFor, goalsAgainst }) {
+  return isHome ? { home: goalsFor, away: goalsAgainst } : { home: goalsAgainst, away: goalsFor };
 }

@@ -6,7 +6,7 @@ import { getPlayedMatches, getResult, isCompetitive } from './fixtures.js';
 
 export const SEASON_FILTERS = ['competitive', 'league', 'cup', 'friendly'];
 
-export const POINTS_BY_RESULT = { win: 3, draw: 1, loss: 0 };
+const POINTS_BY_RESULT = { win: 3, draw: 1, loss: 0 };
 
 function isInFilter(match, filter) {
   return filter === 'competitive' ? isCompetitive(match) : match.competition === filter;
@@ -65,13 +65,16 @@ export function summarizeSeason({ matches, season, filter = 'competitive' }) {
   const pointsByRound = getPointsByRound(
     seasonMatches.filter((match) => isInFilter(match, 'league')),
   );
+  const points = pointsByRound.at(-1)?.points ?? 0;
   return {
     matches: countedMatches,
     ...getRecord(countedMatches),
     longestWinStreak: getLongestStreak(results, (result) => result === 'win'),
     longestUnbeatenStreak: getLongestStreak(results, (result) => result !== 'loss'),
     biggestWin: getBiggestWin(countedMatches),
-    points: pointsByRound.at(-1)?.points ?? 0,
+    points,
+    maxPoints: pointsByRound.length * POINTS_BY_RESULT.win,
+    pointsPerMatch: points / Math.max(1, pointsByRound.length),
     pointsByRound,
   };
 }

@@ -1,8 +1,8 @@
-import { getEventPlayer } from './report.js';
+import { getEventPlayer, MATCH_MINUTES } from './report.js';
 
 /**
- * The report's events with their `player`. Each `subIn` and the `subOut` that it answers become
- * one `substitution`, which also has `replacedPlayer`.
+ * The report's events with their `player` and `half` (1 or 2). Each `subIn` and the `subOut`
+ * that it answers become one `substitution`, which also has `replacedPlayer`.
  */
 export function buildTimeline(report) {
   const unmatchedExits = report.events.filter((event) => event.type === 'subOut');
@@ -15,7 +15,8 @@ export function buildTimeline(report) {
   return report.events
     .filter((event) => event.type !== 'subOut')
     .map((event) => {
-      const entry = { ...event, player: getEventPlayer(report, event) };
+      const half = event.minute <= MATCH_MINUTES / 2 ? 1 : 2;
+      const entry = { ...event, half, player: getEventPlayer(report, event) };
       if (event.type !== 'subIn') return entry;
       return { ...entry, type: 'substitution', replacedPlayer: takeReplacedPlayer(event) };
     });

@@ -1,0 +1,38 @@
+import { useNavigation } from '@react-navigation/native';
+import Check from 'lucide-react-native/icons/check';
+import LayoutGrid from 'lucide-react-native/icons/layout-grid';
+import ListPlus from 'lucide-react-native/icons/list-plus';
+import { useTranslation } from 'react-i18next';
+import { Button } from '../../../components';
+import { useAddGeneratedTask } from '../../tasks/useAddGeneratedTask';
+
+/** The next steps before a fixture: pick a line-up, or add a task that is due at kick-off. */
+export function MatchPreparation({ match }) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const { addTask, hasTask, canAddTask } = useAddGeneratedTask();
+  const task = {
+    key: `match-${match.id}`,
+    title: t('matches.opponent.taskTitle', { opponent: match.opponentName }),
+    source: 'match',
+    dueAt: match.kickoffAt,
+  };
+  const isAdded = hasTask(task.key);
+  return (
+    <>
+      <Button
+        variant="secondary"
+        icon={LayoutGrid}
+        label={t('matches.opponent.openFormation')}
+        onPress={() => navigation.navigate('Formation')}
+      />
+      <Button
+        variant="secondary"
+        icon={isAdded ? Check : ListPlus}
+        label={isAdded ? t('matches.opponent.taskAdded') : t('matches.opponent.addTask')}
+        isDisabled={isAdded || !canAddTask}
+        onPress={() => addTask(task)}
+      />
+    </>
+  );
+}
