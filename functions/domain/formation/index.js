@@ -7,3 +7,4 @@ export {
   rankCandidates,
 } from './lineUp.js';
 export { SHAPES } from './shapes.js';
+export { getFormationNameError } from './name.js';

@@ -97,6 +97,7 @@ export function describeLineUp(slots, players) {
     averageRating: filledSlots.length > 0 ? meanBy(filledSlots, 'rating') : null,
     emptySlotCount: slots.length - filledSlots.length,
     departedPlayerCount: describedSlots.filter(({ hasDepartedPlayer }) => hasDepartedPlayer).length,
+    unavailableCount: filledSlots.filter(({ player }) => getAbsenceReason(player)).length,
     traineeCount: filledSlots.filter(({ player }) => isShortOfMinutes(player)).length,
   };
 }

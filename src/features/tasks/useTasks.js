@@ -1,0 +1,56 @@
+import { useMemo, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { createTask, summariseTasks } from '../../../functions/domain/tasks/index.js';
+import { useToast } from '../../components';
+import { useAction } from '../../hooks/useAction';
+import { useCollection } from '../../hooks/useCollection';
+import { useIsOnline } from '../../hooks/useIsOnline';
+import { useNow } from '../../hooks/useNow';
+import { useServices } from '../../hooks/useServices';
+
+/** The to-do list with its actions. `rowProps` go to each TaskRow, `editorProps` to one TaskEditor. */
+export function useTasks() {
+  const { t } = useTranslation();
+  const { haptics } = useServices();
+  const showToast = useToast();
+  const isOnline = useIsOnline();
+  const now = useNow();
+  const { items, isLoading, error, refetch, createId, saveItem, updateItem, removeItem } =
+    useCollection('tasks');
+  const [editedTask, setEditedTask] = useState(null);
+  const summary = useMemo(() => summariseTasks(items, now), [items, now]);
+  const restoreAction = useAction(saveItem);
+
+  function offerUndo(message, task) {
+    showToast({ message, actionLabel: t('common.undo'), onAction: () => restoreAction.run(task) });
+  }
+
+  async function deleteTask(task) {
+    await removeItem(task.id);
+    offerUndo(t('tasks.toast.deleted'), task);
+  }
+
+  const deleteAction = useAction(deleteTask);
+  const toggleAction = useAction(async (task) => {
+    haptics.playTick();
+    await updateItem(task.id, { done: !task.done });
+    if (!task.done) offerUndo(t('tasks.toast.done'), task);
+  });
+
+  return {
+    ...summary,
+    isLoading,
+    error,
+    refetch,
+    isOnline,
+    startNewTask: () => setEditedTask(createTask({ id: createId() }, Date.now())),
+    deleteTask: deleteAction.run,
+    rowProps: { now, isDisabled: !isOnline, onToggle: toggleAction.run, onEdit: setEditedTask },
+    editorProps: {
+      task: editedTask,
+      onSave: saveItem,
+      onDelete: deleteTask,
+      onClose: () => setEditedTask(null),
+    },
+  };
+}
