@@ -35,7 +35,7 @@ export function parseCalculatorInput(texts) {
  * `status` is 'insufficient' below the minimum sample. Only `maximumLevel`, which assumes the
  * fastest known progress, is given then.
  */
-export function calculateJuniorOutlook({ age, level, weeksLeft }, { communityTable, week }) {
+export function calculateJuniorOutlook({ level, weeksLeft }, communityTable) {
   const { weeksPerLevel, low, high, sampleSize } = getJuniorMedian(communityTable);
   const projectLevel = (talent) => roundLevel(level + weeksLeft / talent);
   if (sampleSize < MINIMUM_COMMUNITY_SAMPLES) {
@@ -54,10 +54,15 @@ export function calculateJuniorOutlook({ age, level, weeksLeft }, { communityTab
     worstTalent: high,
     grade: getTalentGrade(weeksPerLevel),
     graduation: {
-      age: getAgeAtWeek({ age, week }, week + weeksLeft),
       level: projectLevel(weeksPerLevel),
       lowLevel: projectLevel(high),
       highLevel: projectLevel(low),
     },
   };
+}
+
+/** The age of a junior after the last of his `weeksLeft` trainings. */
+export function getGraduationAge({ age, weeksLeft }, { today, lastTrainingWeek }) {
+  const graduationWeek = Math.max(today.week, lastTrainingWeek + weeksLeft);
+  return getAgeAtWeek({ age, week: today.week }, graduationWeek);
 }

@@ -1,7 +1,7 @@
 import times from 'lodash/times.js';
-import { LAST_TRAINING_WEEK } from '../../../test/fixtures/training.js';
+import { createTrainingClub } from '../../../test/fixtures/training.js';
 import { buildCommunityTable } from '../forecast/index.js';
-import { calculateJuniorOutlook, parseCalculatorInput } from './calculator.js';
+import { calculateJuniorOutlook, getGraduationAge, parseCalculatorInput } from './calculator.js';
 
 const VALID_TEXTS = { age: '17', level: '6', weeksLeft: '20' };
 
@@ -10,7 +10,7 @@ function calculateWithSamples(sampleSize, overrides) {
     times(sampleSize, () => ({ isJunior: true, talent: 4 })),
   );
   const junior = { age: 17, level: 6, weeksLeft: 20, ...overrides };
-  return calculateJuniorOutlook(junior, { communityTable, week: LAST_TRAINING_WEEK });
+  return calculateJuniorOutlook(junior, communityTable);
 }
 
 describe('parseCalculatorInput', () => {
@@ -47,7 +47,7 @@ describe('calculateJuniorOutlook', () => {
     expect(calculateWithSamples(20)).toMatchObject({
       talent: expect.closeTo(4, 0),
       sampleSize: 20,
-      graduation: { level: 11, age: 18 },
+      graduation: { level: 11 },
     });
   });
 
@@ -57,10 +57,20 @@ describe('calculateJuniorOutlook', () => {
 
   test('keeps the level when no week is left', () => {
     expect(calculateWithSamples(20, { weeksLeft: 0 }).graduation).toEqual({
-      age: 17,
       level: 6,
       lowLevel: 6,
       highLevel: 6,
     });
   });
 });
+
+test.each([
+  [0, 17],
+  [10, 17],
+  [11, 18],
+])(
+  'getGraduationAge with %i weeks left in week 4 of the season is %i',
+  (weeksLeft, expectedAge) => {
+    expect(getGraduationAge({ age: 17, weeksLeft }, createTrainingClub())).toBe(expectedAge);
+  },
+);

@@ -1,4 +1,9 @@
-export { CALCULATOR_LIMITS, calculateJuniorOutlook, parseCalculatorInput } from './calculator.js';
+export {
+  CALCULATOR_LIMITS,
+  calculateJuniorOutlook,
+  getGraduationAge,
+  parseCalculatorInput,
+} from './calculator.js';
 export { fitJuniorLevels, getFittedLevel } from './juniorFit.js';
 export { estimateJuniorTalent } from './juniorTalent.js';
 export { MIN_OBSERVED_WEEKS, USUAL_TALENT_RANGE } from './scale.js';

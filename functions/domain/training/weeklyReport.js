@@ -10,8 +10,14 @@ function countDrops(changes) {
   return sumBy(changes, ({ delta }) => Math.max(0, -delta));
 }
 
-function summarizeGroup({ rows, changes, comparedCount }) {
-  return { rows, comparedCount, popCount: countPops(changes), dropCount: countDrops(changes) };
+function summarizeGroup({ rows, changesByRow, comparedCount }) {
+  return {
+    rows,
+    comparedCount,
+    poppedPlayerCount: changesByRow.filter((changes) => countPops(changes) > 0).length,
+    popCount: sumBy(changesByRow, countPops),
+    dropCount: sumBy(changesByRow, countDrops),
+  };
 }
 
 function buildSeniorGroup(players, week) {
@@ -24,8 +30,8 @@ function buildSeniorGroup(players, week) {
     [({ changes }) => sumBy(changes, 'delta'), 'player.surname'],
     ['desc', 'asc'],
   );
-  const changes = rows.flatMap((row) => row.changes);
-  return summarizeGroup({ rows, changes, comparedCount: comparedRows.length });
+  const changesByRow = rows.map(({ changes }) => changes);
+  return summarizeGroup({ rows, changesByRow, comparedCount: comparedRows.length });
 }
 
 function buildJuniorGroup(juniors, week) {
@@ -38,16 +44,17 @@ function buildJuniorGroup(juniors, week) {
     ['delta', 'junior.surname'],
     ['desc', 'asc'],
   );
-  return summarizeGroup({ rows, changes: rows, comparedCount: comparedRows.length });
+  const changesByRow = rows.map((row) => [row]);
+  return summarizeGroup({ rows, changesByRow, comparedCount: comparedRows.length });
 }
 
 /**
  * The changes of one training. `players` and `juniors` carry a decoded `history`; include former
  * ones, so that past weeks stay complete.
  *
- * Both `seniors` and `juniors` are `{rows, comparedCount, popCount, dropCount}`, with the largest
- * gains first. A senior row is `{player, weekCount, changes}` and a junior row is
- * `{junior, weekCount, delta, level}`. `hasComparison` is false until a second snapshot exists.
+ * Both `seniors` and `juniors` are `{rows, comparedCount, poppedPlayerCount, popCount, dropCount}`,
+ * with the largest gains first. A senior row is `{player, weekCount, changes}` and a junior row
+ * is `{junior, weekCount, delta, level}`. `hasComparison` is false until a second snapshot exists.
  */
 export function buildWeeklyReport({ players, juniors, week }) {
   const seniorGroup = buildSeniorGroup(players, week);

@@ -80,7 +80,7 @@ describe('buildWeeklyReport', () => {
     expect(report).toMatchObject({
       popCount: 3,
       dropCount: 1,
-      seniors: { popCount: 2, dropCount: 1 },
+      seniors: { poppedPlayerCount: 1, popCount: 2, dropCount: 1 },
       juniors: { popCount: 1, dropCount: 0 },
     });
   });

@@ -1,0 +1,30 @@
+import { useTranslation } from 'react-i18next';
+import { useFormat } from '../../hooks/useFormat';
+
+export function getChangeTone(delta) {
+  return delta > 0 ? 'positive' : 'negative';
+}
+
+/** Texts for a change `{skill?, delta, level}`. A change without `skill` is a junior's. */
+export function useChangeText() {
+  const { t } = useTranslation();
+  const { formatSigned } = useFormat();
+
+  /** "+1 passing" or "+1 level". */
+  function formatChange({ skill, delta }) {
+    const signedDelta = formatSigned(delta);
+    return skill
+      ? t('report.skillChange', { delta: signedDelta, skill: t(`skills.inline.${skill}`) })
+      : t('report.levelChange', { delta: signedDelta, count: Math.abs(delta) });
+  }
+
+  /** "Passing 7 → 8", followed by "+2 over 3 weeks" when weeks were missed. */
+  function formatStep({ skill, delta, level }, weekCount) {
+    const subject = skill ? t(`skills.names.${skill}`) : t('report.level');
+    const step = t('report.step', { subject, from: level - delta, to: level });
+    if (weekCount === 1) return step;
+    return `${step}\n${t('report.span', { delta: formatSigned(delta), count: weekCount })}`;
+  }
+
+  return { formatChange, formatStep };
+}
