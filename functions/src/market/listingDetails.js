@@ -26,8 +26,11 @@ export async function fetchListingDetails({ game, user, playerId, now }) {
     countryCode: user.countryCode,
   });
   assertRateMatchesUser(rate, user);
-  if (transfer === undefined) {
-    throw new BackendError('game_response_invalid', `/player/${playerId} has no transfer key.`);
+  if (transfer === undefined || (transfer !== null && player.skills === null)) {
+    throw new BackendError(
+      'game_response_invalid',
+      `/player/${playerId} lacks the transfer key, or the skills of a listed player.`,
+    );
   }
   if (transfer === null) {
     return {

@@ -5,16 +5,15 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getListedPerson } from '../../../functions/domain/market/listing.js';
 import { Card, Column, Content, EmptyState, ErrorState, List, Skeleton } from '../../components';
-import { useAction } from '../../hooks/useAction';
-import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme';
-import { OfflineNotice } from '../club/SyncStatus';
 import { ListingCard } from './ListingCard';
 import { OwnTrainerList } from './OwnTrainerList';
 import { RetryBanner } from './RetryBanner';
 import { ResultSummary } from './ResultSummary';
 import { useScout } from './scoutStore';
+import { UpdateNotice } from './UpdateNotice';
 import { useMarketSearch } from './useMarketSearch';
+import { usePullToRefetch } from './usePullToRefetch';
 
 const SKELETON_CARD_COUNT = 5;
 
@@ -70,13 +69,11 @@ function NoResults({ isFiltered, onEditFilters }) {
 
 /** The results of the scout's current search, in every state. */
 export function ScoutResults({ onEditFilters, onSaveFilter }) {
-  const isOnline = useIsOnline();
   const { kind, criteria, sortOrder } = useScout();
   const request = { kind, criteria, sortOrder };
   const { result, listings, error, refetch, hasMore, loadMore, pageError } =
     useMarketSearch(request);
-  const refresh = useAction(() => refetch());
-  const refreshProps = { onRefresh: () => refresh.run(), isRefreshing: refresh.isPending };
+  const refreshProps = usePullToRefetch(refetch);
 
   if (!result?.isAvailable) {
     return (
@@ -88,8 +85,7 @@ export function ScoutResults({ onEditFilters, onSaveFilter }) {
 
   const header = (
     <Column gap="md" style={styles.header}>
-      <OfflineNotice />
-      {isOnline && error && <RetryBanner error={error} onRetry={refetch} />}
+      <UpdateNotice error={error} onRetry={refetch} />
       <ResultSummary result={result} onSave={onSaveFilter} />
     </Column>
   );

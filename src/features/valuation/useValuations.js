@@ -1,3 +1,4 @@
+import { keepPreviousData } from '@tanstack/react-query';
 import { useBackendQuery } from '../../hooks/useBackendQuery';
 import { useClub, useIsPremium } from '../club/useClub';
 import { useGetPlayerPosition } from '../playerSettings/usePlayerPosition';
@@ -26,14 +27,14 @@ export function useValuations(players, { includesComparables = false } = {}) {
       position: getPosition(player),
     }));
   const isEnabled = isPremium && hasCurrencyRate && requestedPlayers.length > 0;
-  const { data, isLoading, error, refetch } = useBackendQuery(
+  const { data, isLoading, isPlaceholderData, error, refetch } = useBackendQuery(
     'getValuations',
     { players: requestedPlayers, includesComparables },
-    { isPersisted: true, enabled: isEnabled },
+    { isPersisted: true, enabled: isEnabled, placeholderData: keepPreviousData },
   );
   return {
     valuationsById: (isEnabled && data?.valuationsById) || NO_VALUATIONS,
-    isLoading,
+    isLoading: isLoading || (isEnabled && isPlaceholderData),
     error: data ? null : error,
     refetch,
   };

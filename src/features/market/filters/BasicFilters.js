@@ -24,6 +24,7 @@ export function BasicFilters({ kind, values, errors, onChange }) {
       <TextField
         label={t(`market.filters.bounds.${key}`, { symbol })}
         placeholder={t('market.filters.any')}
+        testID={`filter-${key}`}
         inputMode="numeric"
         returnKeyType="done"
         value={values[key]}

@@ -1,0 +1,89 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { summarizeTrainer } from '../../../functions/domain/market/trainer.js';
+import { SKILLS } from '../../../functions/domain/skills.js';
+import { Badge, Card, Column, ProgressBar, Row, StatTile, Text } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
+import { spacing } from '../../theme';
+import { useMoneyFormat } from '../club/useMoneyFormat';
+import { AuctionCard } from './AuctionCard';
+
+function SkillLine({ trainer, skill, isBest }) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormat();
+  const name = t(`skills.names.${skill}`);
+  const fraction = trainer.skillPercents[skill] / 100;
+  return (
+    <Row gap="md">
+      <Column flex gap="xs">
+        <Row justify="space-between">
+          <Text variant={isBest ? 'bodyStrong' : 'body'}>{name}</Text>
+          <Text variant="caption" tone="secondary">
+            {formatPercent(fraction)}
+          </Text>
+        </Row>
+        <ProgressBar progress={fraction} tone={isBest ? 'positive' : 'accent'} label={name} />
+      </Column>
+      <Text variant="figure" align="right" style={styles.level}>
+        {trainer.skills[skill]}
+      </Text>
+    </Row>
+  );
+}
+
+function StrengthCard({ trainer, bestSkill }) {
+  const { t } = useTranslation();
+  const level = trainer.skills[bestSkill];
+  return (
+    <Card variant="highlighted" title={t('market.trainer.bestSkill')}>
+      <Column gap="xxs">
+        <Text variant="figureLarge">{t(`skills.names.${bestSkill}`)}</Text>
+        <Text variant="caption" tone="secondary">
+          {t('market.trainer.bestLevel', { level, levelName: t(`skills.levels.${level}`) })}
+        </Text>
+      </Column>
+    </Card>
+  );
+}
+
+/** A trainer of the club, or one on the market with his `listing`. */
+export function TrainerProfile({ trainer, listing }) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormat();
+  const { formatMoney } = useMoneyFormat();
+  const { bestSkill, averageFraction } = summarizeTrainer(trainer);
+  const role = listing ? 'listed' : (trainer.assignment ?? 'none');
+  return (
+    <>
+      <Row gap="md">
+        <Badge icon={GraduationCap} tone="violet" size="large" />
+        <Column flex gap="xxs">
+          <Text role="heading" variant="title">
+            {trainer.name}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {t(`market.trainer.roles.${role}`)}
+          </Text>
+        </Column>
+      </Row>
+      {listing ? (
+        <AuctionCard listing={listing} />
+      ) : (
+        <StrengthCard trainer={trainer} bestSkill={bestSkill} />
+      )}
+      <Row align="stretch">
+        <StatTile label={t('market.trainer.average')} value={formatPercent(averageFraction)} />
+        <StatTile label={t('market.trainer.salary')} value={formatMoney(trainer.salary)} />
+        <StatTile label={t('market.trainer.age')} value={trainer.age} />
+      </Row>
+      <Card title={t('player.sections.skills')}>
+        {SKILLS.map((skill) => (
+          <SkillLine key={skill} trainer={trainer} skill={skill} isBest={skill === bestSkill} />
+        ))}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ level: { minWidth: spacing.xxl, flexShrink: 0 } });
