@@ -1,5 +1,6 @@
 import sortBy from 'lodash/sortBy.js';
 import { MINUTE_MS } from '../calendar.js';
+import { CRITERIA_RANGES } from '../market/criteria.js';
 
 export const REMINDER_LEAD_MINUTES = 5;
 
@@ -13,6 +14,11 @@ export function createFollow({ playerId, playerName }, createdAt) {
     alertSold: true,
     createdAt,
   };
+}
+
+/** Whether `amount`, in the base currency, can be the threshold of a price alert. */
+export function isValidPriceThreshold(amount) {
+  return amount > 0 && amount <= CRITERIA_RANGES.price.max;
 }
 
 /** Pairs each follow with its open listing or null: the next deadline first, then the newest follow. */

@@ -1,1 +1,3 @@
-export const alertsRoutes = [];
+import { AlertsScreen } from '../../screens/AlertsScreen';
+
+export const alertsRoutes = [{ name: 'Alerts', component: AlertsScreen }];
