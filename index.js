@@ -1,4 +1,5 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
+import { DateTimeField } from './src/components/DateTimeField';
 import { registerApp } from './src/registerApp';
 import { createBackgroundTaskService } from './src/services/backgroundTasks';
 import { createUnavailableBilling } from './src/services/billing';
@@ -25,5 +26,5 @@ registerApp({
   backgroundTasks: createBackgroundTaskService(),
   billing: createUnavailableBilling(),
   fileSharing: createFileSharing(),
-  components: { SheetTextInput: BottomSheetTextInput },
+  components: { SheetTextInput: BottomSheetTextInput, DateTimeField },
 });

@@ -1,6 +1,9 @@
 const TRANSFORMED_PACKAGES = [
   '@?react-native',
   '@?expo',
+  '@?firebase',
+  '@notifee',
+  '@gorhom',
   '@react-navigation',
   'standard-navigation',
   '@shopify/flash-list',
@@ -13,7 +16,7 @@ function createScreenProject(platform) {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/src/**/*.test.js'],
     transform: {
-      '\\.[jt]sx?$': [
+      '\\.m?[jt]sx?$': [
         'babel-jest',
         { presets: ['babel-preset-expo'], caller: { name: 'metro', bundler: 'metro', platform } },
       ],

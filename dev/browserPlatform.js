@@ -1,5 +1,6 @@
 import { browserLocalPersistence } from 'firebase/auth';
 import { TextInput } from 'react-native';
+import { BrowserDateTimeField } from './BrowserDateTimeField';
 import { createBrowserFileSharing } from './browserFileSharing';
 
 const SESSION_KEY = 'session';
@@ -28,6 +29,6 @@ export function createBrowserPlatform() {
     authPersistence: browserLocalPersistence,
     network,
     services: { sessionStore, fileSharing: createBrowserFileSharing(), haptics: { playTick() {} } },
-    components: { SheetTextInput: TextInput },
+    components: { SheetTextInput: TextInput, DateTimeField: BrowserDateTimeField },
   };
 }

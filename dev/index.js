@@ -7,6 +7,7 @@ import { createDeviceServices } from '../src/services/device';
 import { createFirebaseServices, initializeFirebase } from '../src/services/firebase';
 import { PORTS, PROJECT_ID } from './addresses';
 import { createBrowserPlatform } from './browserPlatform';
+import { DevPanel } from './DevPanel';
 import { createFakeBackgroundTasks } from './fakeBackgroundTasks';
 import { createFakeBilling } from './fakeBilling';
 import { FakeNotificationBanner } from './FakeNotificationBanner';
@@ -41,7 +42,7 @@ registerApp(
       locale: deviceServices.locale.getLocales()[0],
     }),
     gameUrl: `http://${host}:${PORTS.game}`,
-    components: platform.components,
+    components: { ...platform.components, DevPanel },
   },
   <FakeNotificationBanner notifications={notifications} />,
 );

@@ -1,5 +1,6 @@
 import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import Constants from 'expo-constants';
+import { DateTimeField } from '../src/components/DateTimeField';
 import { createFileSharing } from '../src/services/fileSharing';
 import { createNetwork } from '../src/services/network';
 import { createSessionStore } from '../src/services/sessionStore';
@@ -10,6 +11,6 @@ export function createPhonePlatform() {
     host: Constants.expoConfig.hostUri.split(':')[0],
     network: createNetwork(),
     services: { sessionStore: createSessionStore(), fileSharing: createFileSharing() },
-    components: { SheetTextInput: BottomSheetTextInput },
+    components: { SheetTextInput: BottomSheetTextInput, DateTimeField },
   };
 }

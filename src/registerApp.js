@@ -1,11 +1,13 @@
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
 import { App } from '../App';
+import { defineBackgroundSync } from './features/autoSync/backgroundSync';
 import { createSession } from './features/session/createSession';
 
 /** Starts the app on `services`, with `overlay` drawn above it. Call it at module scope. */
 export function registerApp(services, overlay = null) {
   const session = createSession(services);
+  defineBackgroundSync({ services, session });
   preventAutoHideAsync();
   registerRootComponent(function Root() {
     return (

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../components/Toast';
-import { getErrorMessage } from '../lib/errors';
+import { getErrorMessage, isSessionError } from '../lib/errors';
 
 /**
  * Tracks an asynchronous `action(argument)`. A failure becomes a toast, or with `isErrorInline`
@@ -14,7 +14,8 @@ export function useAction(action, { isErrorInline = false, onSuccess } = {}) {
     mutationFn: (argument) => action(argument),
     onSuccess,
     onError(failure) {
-      if (!isErrorInline) showToast({ tone: 'negative', message: getErrorMessage(t, failure) });
+      if (isErrorInline || isSessionError(failure)) return;
+      showToast({ tone: 'negative', message: getErrorMessage(t, failure) });
     },
   });
   return { run: mutate, isPending, errorMessage: error ? getErrorMessage(t, error) : null };

@@ -1,3 +1,5 @@
+const SESSION_ERROR_CODES = ['game_session_expired', 'game_session_mismatch', 'unauthenticated'];
+
 /** A failure that the interface explains by its `code`. */
 export class AppError extends Error {
   constructor(code, options) {
@@ -5,6 +7,11 @@ export class AppError extends Error {
     this.name = 'AppError';
     this.code = code;
   }
+}
+
+/** Whether `error` ends the session, which Sign-in then explains. */
+export function isSessionError(error) {
+  return SESSION_ERROR_CODES.includes(error.code);
 }
 
 /** The user's text for `error`. A code without its own text gets the general one. */

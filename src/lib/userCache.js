@@ -16,12 +16,14 @@ function parseEntry(json) {
   }
 }
 
-/** Removes the cached data of every user but `uid`. */
+/** Removes the cached data of every user but `uid`. Resolves to whether there was any. */
 export async function removeOtherCaches(storage, uid) {
   const keys = await storage.getAllKeys();
-  await storage.multiRemove(
-    keys.filter((key) => key.startsWith(NAMESPACE) && !key.startsWith(`${NAMESPACE}${uid}/`)),
+  const otherKeys = keys.filter(
+    (key) => key.startsWith(NAMESPACE) && !key.startsWith(`${NAMESPACE}${uid}/`),
   );
+  await storage.multiRemove(otherKeys);
+  return otherKeys.length > 0;
 }
 
 async function readEntries(storage, prefix) {

@@ -1,9 +1,7 @@
 import { createStore } from 'zustand/vanilla';
-import { AppError } from './errors';
+import { AppError, isSessionError } from './errors';
 import { createQueryClient } from './queryClient';
 import { openUserCache } from './userCache';
-
-const SESSION_ERROR_CODES = ['game_session_expired', 'game_session_mismatch', 'unauthenticated'];
 
 /** Holds the last failure of the phone's storage, until a sync is stored again. */
 export function createStorageStatusStore() {
@@ -27,7 +25,7 @@ export async function openUserScope({ services, session, onSessionExpired }) {
       if ((await services.auth.getUid()) !== uid) throw new AppError('unauthenticated');
       return await sendRequest();
     } catch (error) {
-      if (!isClosed && SESSION_ERROR_CODES.includes(error.code)) await onSessionExpired();
+      if (!isClosed && isSessionError(error)) await onSessionExpired();
       throw error;
     }
   }
@@ -55,10 +53,10 @@ export async function openUserScope({ services, session, onSessionExpired }) {
       if (!stores.has(createUserStore)) stores.set(createUserStore, createUserStore(scope));
       return stores.get(createUserStore);
     },
+    /** Stops this scope from writing the cache or ending the session. */
     close() {
       isClosed = true;
       cache.close();
-      scope.queryClient.clear();
     },
   };
   return scope;

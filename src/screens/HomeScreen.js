@@ -1,16 +1,46 @@
-import { Content, Screen, TabHeader } from '../components';
+import Settings from 'lucide-react-native/icons/settings';
+import { useTranslation } from 'react-i18next';
+import { getSeasonWeek } from '../../functions/domain/calendar.js';
+import { Content, IconButton, Screen, TabHeader } from '../components';
 import { SyncStatus } from '../features/club/SyncStatus';
 import { useClub } from '../features/club/useClub';
 import { useRefresh } from '../features/club/useRefresh';
+import { UpcomingPopsCard } from '../features/forecast/UpcomingPopsCard';
+import { ClubIndicators } from '../features/home/ClubIndicators';
+import { MarketCard } from '../features/market/MarketCard';
+import { NextMatchCard } from '../features/matches/NextMatchCard';
+import { NotificationPromptCard } from '../features/notifications/NotificationPromptCard';
+import { LatestTrainingCard } from '../features/report/LatestTrainingCard';
+import { TasksCard } from '../features/tasks/TasksCard';
 
-export function HomeScreen() {
-  const club = useClub();
+export function HomeScreen({ navigation }) {
+  const { t } = useTranslation();
+  const { name, today } = useClub();
   const refresh = useRefresh();
+  const alertCount = 0;
+
   return (
     <Screen testID="home-screen">
-      <TabHeader title={club.name} />
+      <TabHeader
+        title={name}
+        eyebrow={t('home.gameWeek', { season: today.season, week: getSeasonWeek(today.week) })}
+      >
+        <IconButton
+          icon={Settings}
+          label={t('home.settings')}
+          onPress={() => navigation.navigate('Settings')}
+          testID="open-settings"
+        />
+      </TabHeader>
       <Content {...refresh}>
         <SyncStatus onRefresh={refresh.onRefresh} />
+        <LatestTrainingCard alertCount={alertCount} />
+        <ClubIndicators />
+        <NextMatchCard />
+        <UpcomingPopsCard />
+        <NotificationPromptCard />
+        <TasksCard />
+        <MarketCard />
       </Content>
     </Screen>
   );

@@ -1,3 +1,4 @@
+import { contributeToCommunity } from '../community/contributeToCommunity';
 import { clubStore } from './clubStore';
 
 const SYNC_TIMEOUT_MS = 90_000;
@@ -15,6 +16,7 @@ async function runSync(scope) {
     // History is backfilled, and pops are shared, only after the first-sync screen.
     if (!store.getState().isOnboarded) return;
     while (store.getState().backfill) await requestChanges(scope);
+    contributeToCommunity(scope);
   } catch (syncError) {
     store.setState({ syncError });
     throw syncError;

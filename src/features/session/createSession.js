@@ -2,6 +2,7 @@ import { createStore } from 'zustand/vanilla';
 import { AppError } from '../../lib/errors';
 import { removeOtherCaches } from '../../lib/userCache';
 import { openUserScope } from '../../lib/userScope';
+import { unregisterDevice } from '../notifications/unregisterDevice';
 
 const SIGN_IN_TIMEOUT_MS = 10_000;
 
@@ -10,7 +11,7 @@ const SIGN_IN_TIMEOUT_MS = 10_000;
  * `scope` is the user's scope, or null when signed out.
  */
 export function createSession(services) {
-  const { auth, backend, network, sessionStore, storage } = services;
+  const { auth, backend, network, notifications, sessionStore, storage } = services;
   let restoration = null;
 
   return createStore((set, get) => {
@@ -24,9 +25,13 @@ export function createSession(services) {
 
     async function endSession({ hasExpired }) {
       const { scope } = get();
-      scope?.close();
+      if (!scope) return;
+      scope.close();
+      if (!hasExpired) {
+        await unregisterDevice(scope);
+        await scope.cache.clear();
+      }
       await Promise.all([sessionStore.clearSession(), auth.signOut()]);
-      if (!hasExpired) await scope?.cache.clear();
       set({ scope: null, hasExpired });
     }
 
@@ -62,7 +67,8 @@ export function createSession(services) {
           { timeoutMs: SIGN_IN_TIMEOUT_MS },
         );
         await auth.signIn(customToken);
-        await removeOtherCaches(storage, uid);
+        const hadOtherUser = await removeOtherCaches(storage, uid);
+        if (hadOtherUser) await notifications.cancelAll();
         await sessionStore.writeSession({ uid, gameSession });
         restoration = Promise.resolve();
         set({ scope: await openScope({ uid, gameSession }), hasExpired: false, isNewSignIn: true });
@@ -74,7 +80,6 @@ export function createSession(services) {
       /** Erases the user's cache and reopens the scope, which makes the next sync a full one. */
       async rebuildCache() {
         const { scope } = get();
-        if (!scope) return;
         scope.close();
         await scope.cache.clear();
         set({ scope: await openScope(await sessionStore.readSession()) });

@@ -1,5 +1,6 @@
 import House from 'lucide-react-native/icons/house';
 import Users from 'lucide-react-native/icons/users';
+import { CompareScreen } from '../../screens/CompareScreen';
 import { HomeScreen } from '../../screens/HomeScreen';
 import { PlayerDetailScreen } from '../../screens/PlayerDetailScreen';
 import { SquadScreen } from '../../screens/SquadScreen';
@@ -16,6 +17,7 @@ export const routes = [
   { name: 'Home', component: HomeScreen, tabIcon: House },
   { name: 'Squad', component: SquadScreen, tabIcon: Users },
   { name: 'PlayerDetail', component: PlayerDetailScreen },
+  { name: 'Compare', component: CompareScreen },
   ...trainingRoutes,
   ...marketRoutes,
   ...matchesRoutes,

@@ -1,0 +1,31 @@
+import { SKILLS } from '../skills.js';
+
+export const MIN_COMPARED_COUNT = 2;
+export const MAX_COMPARED_COUNT = 4;
+
+const MIN_GOALKEEPER_LEVEL = 6;
+
+/**
+ * Why `record` of `kind` ('players' or 'trainers') cannot join `comparison` ({ kind, records }):
+ * 'mixed', 'full', or null if it can or already has.
+ */
+export function getRefusalReason(comparison, kind, record) {
+  const { records } = comparison;
+  if (records.length > 0 && comparison.kind !== kind) return 'mixed';
+  const isIncluded = records.some(({ id }) => id === record.id);
+  return !isIncluded && records.length >= MAX_COMPARED_COUNT ? 'full' : null;
+}
+
+/** For each of `values`, whether it is the best. When all are equal, none is. */
+export function markBestValues(values, { isLowerBetter = false } = {}) {
+  const best = isLowerBetter ? Math.min(...values) : Math.max(...values);
+  const areAllEqual = values.every((value) => value === best);
+  return values.map((value) => !areAllEqual && value === best);
+}
+
+/** The radar's axes. For players, stamina has another scale, and keeper matters only with a goalkeeper. */
+export function getRadarSkills(kind, records) {
+  if (kind === 'trainers') return SKILLS;
+  const hasGoalkeeper = records.some(({ skills }) => skills.keeper >= MIN_GOALKEEPER_LEVEL);
+  return SKILLS.filter((skill) => skill !== 'stamina' && (hasGoalkeeper || skill !== 'keeper'));
+}

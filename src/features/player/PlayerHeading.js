@@ -1,0 +1,36 @@
+import { useTranslation } from 'react-i18next';
+import { getInjuryWeeks } from '../../../functions/domain/injury.js';
+import { Column, Row, Text } from '../../components';
+import { useMoneyFormat } from '../club/useMoneyFormat';
+import { PositionBadge } from '../squad/PositionBadge';
+
+function describeFitness(t, injuryDays) {
+  const injuryWeeks = getInjuryWeeks(injuryDays);
+  if (injuryWeeks > 0) return t('player.injured', { count: injuryWeeks });
+  return injuryDays > 0 ? t('player.knock', { count: injuryDays }) : t('player.fit');
+}
+
+/** The top of a player's screen: position, name, age, form, value and fitness. */
+export function PlayerHeading({ player, position }) {
+  const { t } = useTranslation();
+  const { formatMoney } = useMoneyFormat();
+  const { age, form } = player;
+  return (
+    <Row gap="md">
+      <PositionBadge position={position} size="large" />
+      <Column flex gap="xxs">
+        <Text role="heading" variant="title">
+          {player.name}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {t('player.summary', {
+            age,
+            form,
+            value: formatMoney(player.value),
+            fitness: describeFitness(t, player.injuryDays),
+          })}
+        </Text>
+      </Column>
+    </Row>
+  );
+}
