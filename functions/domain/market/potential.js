@@ -11,7 +11,7 @@ import {
   getTrainingShare,
 } from '../forecast/index.js';
 import { SKILLS } from '../skills.js';
-import { USUAL_TALENT_RANGE } from '../talent/scale.js';
+import { CRITERIA_RANGES } from './criteria.js';
 
 // A listed player has no history, so his career is assumed: every skill at START_LEVEL at the start
 // of his season at START_AGE, then advanced training in one skill every week.
@@ -44,7 +44,7 @@ function getSkillSetCost(skills) {
 export function estimateRoughTalent({ age, skills }, week) {
   if (age >= AGEING_AGE) return null;
   const talent = getCareerTraining(Math.max(age, START_AGE), week) / getSkillSetCost(skills);
-  return round(clamp(talent, USUAL_TALENT_RANGE.best, USUAL_TALENT_RANGE.worst), 1);
+  return round(clamp(talent, CRITERIA_RANGES.talent.min, CRITERIA_RANGES.talent.max), 1);
 }
 
 /**
