@@ -1,12 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { randomUUID } from 'expo-crypto';
 import once from 'lodash/once';
-import { takeInboxMessages } from './fakePushInbox';
+import { DROP_SILENT_PUSHES_KEY, PERMISSION_KEY, takeInboxMessages } from './fakePushInbox';
 import { createMemoryNotifications } from './memoryNotifications';
 
 const POLL_INTERVAL_MS = 2000;
 const TOKEN_KEY = 'dev.pushToken';
-const PERMISSION_KEY = 'dev.notificationPermission';
 
 async function restoreToken() {
   const token = (await AsyncStorage.getItem(TOKEN_KEY)) ?? `dev-${randomUUID()}`;
@@ -29,7 +28,8 @@ export function createFakeNotifications({ host }) {
     notifications.displayDue(Date.now());
     // Offline, the messages wait in the inbox as they would at the provider.
     const messages = await takeInboxMessages({ host, token }).catch(() => []);
-    messages.forEach(notifications.receivePush);
+    const dropsSilentPushes = await AsyncStorage.getItem(DROP_SILENT_PUSHES_KEY);
+    messages.filter(({ alert }) => alert || !dropsSilentPushes).forEach(notifications.receivePush);
     setTimeout(() => poll(token), POLL_INTERVAL_MS);
   }
 

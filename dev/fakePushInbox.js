@@ -1,5 +1,11 @@
 import { PORTS, PROJECT_ID } from './addresses.js';
 
+/** While this storage key is set, the development app drops silent pushes, as real phones often do. */
+export const DROP_SILENT_PUSHES_KEY = 'dev.dropSilentPushes';
+
+/** The storage key of the stand-in's permission status. */
+export const PERMISSION_KEY = 'dev.notificationPermission';
+
 /** The emulator lets this token bypass the security rules. */
 const OWNER_HEADERS = { Authorization: 'Bearer owner' };
 

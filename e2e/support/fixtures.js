@@ -10,6 +10,7 @@ import {
 import { createAppDriver } from './app.js';
 import { captureScreen } from './capture.js';
 import { blockExternalRequests, createNetworkControl } from './network.js';
+import { createPhoneControl } from './phone.js';
 import { APP_URL } from './settings.js';
 import { createTranslator } from './translations.js';
 
@@ -44,6 +45,8 @@ export const test = baseTest.extend({
   network: [async ({ page }, use) => use(await createNetworkControl(page)), { auto: true }],
   app: ({ page, game }, use) => use(createAppDriver({ page, game })),
   capture: ({ page }, use) => use((name, options) => captureScreen(page, name, options)),
+
+  phone: [async ({ page }, use) => use(await createPhoneControl(page)), { auto: true }],
 
   /** A test that causes an error on purpose asserts on this array and then empties it. */
   pageErrors: [
