@@ -1,5 +1,5 @@
 import { useTranslation } from 'react-i18next';
-import { Content, Header, Screen } from '../components';
+import { Content, Footer, Header, Screen } from '../components';
 import { OfflineNotice } from '../features/club/SyncStatus';
 import { useRefresh } from '../features/club/useRefresh';
 import { FixtureHeading } from '../features/matches/FixtureHeading';
@@ -20,12 +20,16 @@ export function OpponentAnalysisScreen({ route }) {
           <>
             <FixtureHeading match={match} />
             <OpponentAnalysis match={match} />
-            {match.status === 'scheduled' && <MatchPreparation match={match} />}
           </>
         ) : (
           <MissingMatch />
         )}
       </Content>
+      {match?.status === 'scheduled' && (
+        <Footer>
+          <MatchPreparation match={match} />
+        </Footer>
+      )}
     </Screen>
   );
 }

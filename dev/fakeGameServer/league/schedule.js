@@ -90,7 +90,7 @@ export function createSeasonFixtures(club, season, hasEnded) {
   const fixtures = [
     ...createLeagueTies([ownTeam, ...RIVALS]),
     ...createOwnTies(ownTeam, 'cup', CUP_SEASON_WEEKS.map(onDay(DAYS.monday)), 9),
-    ...createOwnTies(ownTeam, 'friendly', FRIENDLY_DAYS, 4),
+    ...createOwnTies(ownTeam, 'friendly', FRIENDLY_DAYS, 7),
     ...createOwnTies(ownTeam, 'junior', JUNIOR_SEASON_WEEKS.map(onDay(DAYS.tuesday)), 1),
   ].map(({ seasonWeek, day, ...tie }, index) => ({
     ...tie,

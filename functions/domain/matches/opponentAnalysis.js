@@ -7,7 +7,7 @@ import orderBy from 'lodash/orderBy.js';
 import partition from 'lodash/partition.js';
 import round from 'lodash/round.js';
 import sumBy from 'lodash/sumBy.js';
-import { getPlayedMatches, getRecentMatches } from './fixtures.js';
+import { getPlayedMatches, getRecentMatches, isPossibleWalkover } from './fixtures.js';
 import {
   getLineRatings,
   getMeanRating,
@@ -35,12 +35,20 @@ const DUELS = [
   { line: 'DEF', opposingLine: 'ATT' },
 ];
 
-/** The recent matches of `teamId`, and its side in each report that is not a walkover. */
-function collectEvidence({ teamId, matches }, reportsById) {
-  const recentMatches = getRecentMatches(matches).map((match) => ({
+function labelWalkovers(matches, reportsById) {
+  return matches.map((match) => ({
     ...match,
     isWalkover: match.id in reportsById && isWalkover(reportsById[match.id]),
   }));
+}
+
+function getMeetings(team, opponent) {
+  return getPlayedMatches(team.matches).filter((match) => match.opponentId === opponent.teamId);
+}
+
+/** The recent matches of `teamId`, and its side in each report that is not a walkover. */
+function collectEvidence({ teamId, matches }, reportsById) {
+  const recentMatches = labelWalkovers(getRecentMatches(matches), reportsById);
   const lineups = recentMatches
     .filter((match) => match.id in reportsById && !match.isWalkover)
     .map((match) => reportsById[match.id])
@@ -116,9 +124,18 @@ function getGoalsPerMatch(matches) {
   };
 }
 
+/** The ids of the matches whose reports `analyzeOpponent` reads. */
+export function getRequiredReportIds({ team, opponent }) {
+  return [
+    ...getRecentMatches(team.matches),
+    ...getRecentMatches(opponent.matches),
+    ...getMeetings(team, opponent).filter(isPossibleWalkover),
+  ].map((match) => match.id);
+}
+
 /**
- * Analyses `opponent` against `team`, each `{ teamId, matches }`. `reportsById` holds the available
- * reports of both sides' `getRecentMatches`. Walkovers appear in `form` and count nowhere else.
+ * Analyses `opponent` against `team`, each `{ teamId, matches }`. `reportsById` may lack some of
+ * `getRequiredReportIds`. Walkovers are labelled in the results and count in no average.
  */
 export function analyzeOpponent({ team, opponent, reportsById }) {
   const ours = collectEvidence(team, reportsById);
@@ -127,9 +144,7 @@ export function analyzeOpponent({ team, opponent, reportsById }) {
   const theirLines = getLineRatings(...theirs.lineups);
   const regulars = getRegulars(theirs.lineups);
   const defenders = regulars.filter((player) => player.position === 'DEF');
-  const meetings = getPlayedMatches(team.matches).filter(
-    (match) => match.opponentId === opponent.teamId,
-  );
+  const meetings = labelWalkovers(getMeetings(team, opponent), reportsById);
   return {
     matchCount: theirs.lineups.length,
     ourMatchCount: ours.lineups.length,

@@ -143,3 +143,9 @@ test('head-to-head counts only matches against this opponent', () => {
     lossCount: 0,
   });
 });
+
+test('head-to-head labels a walkover', () => {
+  const reports = [createReport({ id: 10, away: { players: [] } })];
+  const { headToHead } = analyze({ ourMatches: createResults(['5-0'], 10), reports });
+  expect(headToHead.matches[0].isWalkover).toBe(true);
+});

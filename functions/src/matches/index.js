@@ -1,8 +1,8 @@
 import mapValues from 'lodash/mapValues.js';
 import { z } from 'zod';
 import { buildDebrief } from '../../domain/matches/debrief.js';
-import { getRecentMatches, MAX_WALKOVER_CHECK_COUNT } from '../../domain/matches/fixtures.js';
-import { analyzeOpponent } from '../../domain/matches/opponentAnalysis.js';
+import { MAX_WALKOVER_CHECK_COUNT } from '../../domain/matches/fixtures.js';
+import { analyzeOpponent, getRequiredReportIds } from '../../domain/matches/opponentAnalysis.js';
 import { getTeamSide, isWalkover } from '../../domain/matches/report.js';
 import { gameSessionSchema } from '../game/index.js';
 import { fetchMatches } from '../game/matches.js';
@@ -29,8 +29,7 @@ async function getOpponentAnalysis({ reportStore, data, user, game }) {
       matches: await fetchMatches(game, { teamId, season: data.season }),
     })),
   );
-  const recentMatches = [team, opponent].flatMap(({ matches }) => getRecentMatches(matches));
-  const reportsById = await reportStore.getReportsById(recentMatches.map(({ id }) => id));
+  const reportsById = await reportStore.getReportsById(getRequiredReportIds({ team, opponent }));
   return analyzeOpponent({ team, opponent, reportsById });
 }
 

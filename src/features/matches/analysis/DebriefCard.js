@@ -10,8 +10,10 @@ import Target from 'lucide-react-native/icons/target';
 import Waypoints from 'lucide-react-native/icons/waypoints';
 import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { Card, Column, ErrorState, ListRow, Skeleton, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
+import { spacing } from '../../../theme';
 import { LockedCard } from '../../premium/LockedCard';
 import { OPPONENT_TONE, OUR_TONE } from '../matchText';
 import { usePremiumQuery } from '../usePremiumQuery';
@@ -38,13 +40,15 @@ function Debrief({ verdict, factors }) {
       ? { ...figures, possession: formatPercent(figures.possession / 100) }
       : figures;
   return (
-    <Column gap="xs">
-      <Text variant="heading">
-        {t(`matches.debrief.verdicts.${verdict.outcome}.${verdict.balance}`)}
-      </Text>
-      <Text variant="caption" tone="secondary">
-        {t('matches.debrief.verdictFigures', formatFigures(verdict.figures))}
-      </Text>
+    <View>
+      <Column gap="xxs" style={styles.verdict}>
+        <Text variant="heading">
+          {t(`matches.debrief.verdicts.${verdict.outcome}.${verdict.balance}`)}
+        </Text>
+        <Text variant="caption" tone="secondary">
+          {t('matches.debrief.verdictFigures', formatFigures(verdict.figures))}
+        </Text>
+      </Column>
       {factors.map(({ type, favors, figures }) => (
         <ListRow
           key={`${type}-${favors}`}
@@ -63,7 +67,7 @@ function Debrief({ verdict, factors }) {
           subtitle={t('matches.debrief.noFactorsDetail')}
         />
       )}
-    </Column>
+    </View>
   );
 }
 
@@ -91,3 +95,5 @@ export function DebriefCard({ matchId }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ verdict: { paddingBottom: spacing.sm } });

@@ -1,6 +1,7 @@
 import Crosshair from 'lucide-react-native/icons/crosshair';
 import MoveHorizontal from 'lucide-react-native/icons/move-horizontal';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { Card, Column, ListRow, Text } from '../../../components';
 import { formatPlayerName } from '../matchText';
 
@@ -32,6 +33,8 @@ export function GamePlanCard({ analysis: { matchCount, bestDuel, weakZone, weake
             {t(`matches.opponent.plan.duels.${bestDuel.line}`, bestDuel)}
           </Text>
         )}
+      </Column>
+      <View>
         {weakZone && (
           <ListRow
             icon={MoveHorizontal}
@@ -48,7 +51,7 @@ export function GamePlanCard({ analysis: { matchCount, bestDuel, weakZone, weake
             subtitle={t('matches.opponent.plan.targetFigures', { rating: weakestDefender.rating })}
           />
         )}
-      </Column>
+      </View>
     </Card>
   );
 }

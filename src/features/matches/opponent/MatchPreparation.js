@@ -3,7 +3,8 @@ import Check from 'lucide-react-native/icons/check';
 import LayoutGrid from 'lucide-react-native/icons/layout-grid';
 import ListPlus from 'lucide-react-native/icons/list-plus';
 import { useTranslation } from 'react-i18next';
-import { Button } from '../../../components';
+import { StyleSheet } from 'react-native';
+import { Button, Row } from '../../../components';
 import { useAddGeneratedTask } from '../../tasks/useAddGeneratedTask';
 
 /** The next steps before a fixture: pick a line-up, or add a task that is due at kick-off. */
@@ -19,20 +20,24 @@ export function MatchPreparation({ match }) {
   };
   const isAdded = hasTask(task.key);
   return (
-    <>
+    <Row align="stretch">
       <Button
         variant="secondary"
+        style={styles.button}
         icon={LayoutGrid}
         label={t('matches.opponent.openFormation')}
         onPress={() => navigation.navigate('Formation')}
       />
       <Button
         variant="secondary"
+        style={styles.button}
         icon={isAdded ? Check : ListPlus}
         label={isAdded ? t('matches.opponent.taskAdded') : t('matches.opponent.addTask')}
         isDisabled={isAdded || !canAddTask}
         onPress={() => addTask(task)}
       />
-    </>
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({ button: { flex: 1 } });

@@ -19,12 +19,15 @@ import { GamePlanCard } from './GamePlanCard';
 import { LineRatingsChart } from './LineRatingsChart';
 import { HeadToHeadCard, OpponentFormCard } from './ResultsCards';
 
-function IndicatorTiles({ analysis: { usualShape, goalsPerMatch } }) {
+function IndicatorTiles({ analysis: { usualShape, matchCount, goalsPerMatch } }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
   return (
     <Row align="stretch">
-      <StatTile value={usualShape.shape} label={t('matches.opponent.usualShape')} />
+      <StatTile
+        value={usualShape.shape}
+        label={t('matches.opponent.usualShape', { shapeCount: usualShape.matchCount, matchCount })}
+      />
       <StatTile
         value={formatNumber(goalsPerMatch.scored, 1)}
         label={t('matches.opponent.scored')}

@@ -1,0 +1,132 @@
+import { expect, test } from '../support/fixtures.js';
+import { createLeagueClub, openMatchesTab, parseResults } from '../support/matches.js';
+
+const FULL_LENGTH = { isFullLength: true };
+
+const openSection = (page, name) => page.getByRole('tab', { name }).click();
+const goBack = (page, t) =>
+  page
+    .getByRole('button', { name: t('common.back') })
+    .last()
+    .click();
+const openOpponent = (page, t) =>
+  page
+    .getByTestId('matches-screen')
+    .getByRole('button', { name: t('matches.next.analyze') })
+    .click();
+const getRetryButton = (page, t) => page.getByRole('button', { name: t('common.retry') });
+
+test('matches of a premium manager', async ({ page, app, network, t, capture }) => {
+  const { club } = await createLeagueClub(app, { isPremium: true });
+  await app.signIn(club);
+  await page.getByTestId('next-match-card').scrollIntoViewIfNeeded();
+  await capture('matches-dashboard-card');
+  await app.openTab('Matches');
+  await capture('matches-results');
+  await openSection(page, t('matches.list.sections.fixtures'));
+  await capture('matches-fixtures');
+
+  const restoreAnalysis = await network.failFunction('getOpponentAnalysis', 'game_unavailable');
+  await openOpponent(page, t);
+  await expect(getRetryButton(page, t)).toBeVisible();
+  await capture('opponent-error');
+  await restoreAnalysis();
+  const releaseAnalysis = await network.holdFunction('getOpponentAnalysis');
+  await getRetryButton(page, t).click();
+  await capture('opponent-loading');
+  releaseAnalysis();
+  await expect(page.getByTestId('game-plan')).toBeVisible();
+  await capture('opponent-analysis', FULL_LENGTH);
+  await network.setOffline(true);
+  await capture('opponent-offline');
+  await goBack(page, t);
+  await capture('matches-offline');
+  await network.setOffline(false);
+
+  await page.getByTestId('open-season-summary').click();
+  await capture('season-summary', FULL_LENGTH);
+  await openSection(page, t('matches.season', { season: club.today.season - 1 }));
+  await capture('season-summary-previous', FULL_LENGTH);
+});
+
+test('match analysis', async ({ page, app, network, t, capture }) => {
+  const { club, league } = await createLeagueClub(app, { isPremium: true });
+  const { matchIds } = await league.setResults(parseResults(['0-0', '1-2', 'walkover', '3-1']));
+  const [drawId, lossId, walkoverId, winId] = matchIds;
+  await league.setOpponentResults((await league.getNextMatch()).opponentId, []);
+  await openMatchesTab(app, club);
+  const openMatch = (matchId) => page.getByTestId(`match-${matchId}`).click();
+  const waitForDebrief = () =>
+    expect(page.getByTestId('debrief').getByRole('progressbar')).toHaveCount(0);
+  const waitForAnalysis = async () => {
+    await expect(page.getByTestId('debrief')).toBeVisible();
+    await waitForDebrief();
+  };
+
+  const releaseReport = await network.holdFunction('getMatchReport');
+  await openMatch(winId);
+  await capture('match-loading');
+  releaseReport();
+  await waitForAnalysis();
+  await capture('match-analysis', FULL_LENGTH);
+  await openSection(page, t('matches.analysis.sections.timeline'));
+  await capture('match-timeline', FULL_LENGTH);
+  await openSection(page, t('matches.analysis.sections.lineups'));
+  await capture('match-lineups', FULL_LENGTH);
+  await goBack(page, t);
+
+  await network.setOffline(true);
+  await openMatch(lossId);
+  await expect(getRetryButton(page, t)).toBeVisible();
+  await capture('match-offline');
+  const restoreDebrief = await network.failFunction('getMatchDebrief');
+  await network.setOffline(false);
+  await goBack(page, t);
+  await openMatch(lossId);
+  await expect(page.getByText(t('matches.debrief.loadFailed'))).toBeVisible();
+  await capture('match-debrief-error');
+  await restoreDebrief();
+  await getRetryButton(page, t).click();
+  await expect(getRetryButton(page, t)).toHaveCount(0);
+  await waitForAnalysis();
+  await capture('match-debrief-loss');
+  await goBack(page, t);
+
+  await openMatch(drawId);
+  await waitForAnalysis();
+  await capture('match-debrief-goalless');
+  await goBack(page, t);
+
+  await openMatch(walkoverId);
+  await expect(page.getByText(t('matches.analysis.walkoverTitle'))).toBeVisible();
+  await capture('match-walkover');
+  await goBack(page, t);
+
+  await openOpponent(page, t);
+  await expect(page.getByText(t('matches.opponent.emptyTitle'))).toBeVisible();
+  await capture('opponent-no-matches');
+});
+
+test('matches of a free manager', async ({ page, app, t, capture }) => {
+  const { club, league } = await createLeagueClub(app);
+  const { matchIds } = await league.setResults(parseResults(['2-2']));
+  await openMatchesTab(app, club);
+
+  await page.getByTestId(`match-${matchIds[0]}`).click();
+  await expect(page.getByTestId('locked-debrief')).toBeVisible();
+  await capture('match-locked');
+  await goBack(page, t);
+  await openOpponent(page, t);
+  await capture('opponent-locked');
+  await goBack(page, t);
+  await page.getByTestId('open-season-summary').click();
+  await page.getByRole('radio', { name: t('matches.summary.filters.cup'), exact: true }).click();
+  await capture('season-summary-empty-filter');
+});
+
+test('matches of a newcomer', async ({ page, app, capture }) => {
+  await openMatchesTab(app, await app.createClub({ template: 'newcomer' }));
+  await capture('matches-empty');
+  await page.getByTestId('open-season-summary').click();
+  await capture('season-summary-empty');
+});
