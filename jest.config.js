@@ -37,7 +37,7 @@ function createScreenProject(platform) {
 const domainProject = {
   displayName: 'domain',
   testEnvironment: 'node',
-  testMatch: ['<rootDir>/{functions,dev,scripts}/**/*.test.js'],
+  testMatch: ['<rootDir>/{functions,dev,scripts,test/locales}/**/*.test.js'],
   transform: { '\\.js$': ['babel-jest', { presets: ['babel-preset-expo'] }] },
   transformIgnorePatterns: ['/node_modules/(?!(p-limit|yocto-queue|expo/virtual)/)'],
 };

@@ -53,7 +53,7 @@ test('newcomer', async ({ page, app, capture }) => {
   await page.getByTestId('squad-former').click();
   await capture('squad-no-former');
   await page.getByTestId('squad-seniors').click();
-  await page.getByTestId('squad-senior').first().click();
+  await page.getByTestId('squad-senior-row').first().click();
   await page.getByTestId('player-history').click();
   await capture('player-history-empty');
 });

@@ -32,7 +32,12 @@ export function Header({ title, children }) {
   const navigation = useNavigation();
   return (
     <Row gap="xxs" style={styles.header}>
-      <IconButton icon={ChevronLeft} label={t('common.back')} onPress={() => navigation.goBack()} />
+      <IconButton
+        icon={ChevronLeft}
+        label={t('common.back')}
+        onPress={() => navigation.goBack()}
+        testID="back-button"
+      />
       <Column flex>
         {title && (
           <Text role="heading" variant="heading" numberOfLines={2}>

@@ -1,3 +1,4 @@
+import { useDeadlineReminders } from '../features/alerts/useDeadlineReminders';
 import { useAutoSync } from '../features/autoSync/useAutoSync';
 import { useMatchReminders } from '../features/matches/useMatchReminders';
 import { useNotificationEffects } from '../features/notifications/useNotificationEffects';
@@ -9,5 +10,6 @@ export function SignedInEffects() {
   useEntitlementSync();
   useNotificationEffects();
   useMatchReminders();
+  useDeadlineReminders();
   return null;
 }

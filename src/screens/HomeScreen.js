@@ -2,6 +2,8 @@ import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { getSeasonWeek } from '../../functions/domain/calendar.js';
 import { Content, IconButton, Screen, TabHeader } from '../components';
+import { AlertsButton } from '../features/alerts/AlertsButton';
+import { useTodayAlertCount } from '../features/alerts/useAlerts';
 import { SyncStatus } from '../features/club/SyncStatus';
 import { useClub } from '../features/club/useClub';
 import { useRefresh } from '../features/club/useRefresh';
@@ -17,7 +19,7 @@ export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { name, today } = useClub();
   const refresh = useRefresh();
-  const alertCount = 0;
+  const alertCount = useTodayAlertCount();
 
   return (
     <Screen testID="home-screen">
@@ -25,6 +27,7 @@ export function HomeScreen({ navigation }) {
         title={name}
         eyebrow={t('home.gameWeek', { season: today.season, week: getSeasonWeek(today.week) })}
       >
+        <AlertsButton />
         <IconButton
           icon={Settings}
           label={t('home.settings')}

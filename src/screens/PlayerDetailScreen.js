@@ -10,6 +10,7 @@ import {
   SegmentedControl,
   Toolbar,
 } from '../components';
+import { FollowButton } from '../features/alerts/FollowButton';
 import { OfflineNotice } from '../features/club/SyncStatus';
 import { usePlayer } from '../features/club/useClub';
 import { CompareButton } from '../features/compare/CompareButton';
@@ -33,6 +34,7 @@ function PlayerDetail({ player }) {
   return (
     <Screen testID="player-screen">
       <Header>
+        <FollowButton playerId={player.id} playerName={player.name} />
         <CompareButton player={player} />
       </Header>
       <Toolbar>

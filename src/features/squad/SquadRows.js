@@ -73,7 +73,7 @@ function SeniorRow({ record: player, position, nextPop }) {
       skills={player.skills}
       deltas={isFormer ? undefined : getSkillDeltas(player.history, lastTrainingWeek)}
       onPress={() => navigation.navigate('PlayerDetail', { playerId: player.id })}
-      testID="squad-senior"
+      testID="squad-senior-row"
     />
   );
 }
