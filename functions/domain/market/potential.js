@@ -13,10 +13,10 @@ import {
 import { SKILLS } from '../skills.js';
 import { CRITERIA_RANGES } from './criteria.js';
 
-// A listed player has no history, so his career is assumed: every skill at START_LEVEL at the start
-// of his season at START_AGE, then advanced training in one skill every week.
+// A listed player has no history, so his career is assumed: an academy worth ACADEMY_WEEKS of
+// training, then advanced training in one skill every week from his season at START_AGE.
+const ACADEMY_WEEKS = 8;
 const START_AGE = 16;
-const START_LEVEL = 1;
 const REFERENCE_SKILL = 'passing';
 const ASSUMED_ASSIGNMENT = { trainedSkill: REFERENCE_SKILL, trainingKind: 'advanced' };
 const TALENT_SKILLS = SKILLS.filter((skill) => skill !== 'stamina');
@@ -25,15 +25,16 @@ const WEEKLY_TRAINING = sumBy(TALENT_SKILLS, (skill) =>
 );
 
 function getCareerTraining(age, week) {
-  return sumBy(range(START_AGE, age + 1), (seasonAge) => {
+  const seniorWeeks = sumBy(range(START_AGE, age + 1), (seasonAge) => {
     const weekCount = seasonAge === age ? getSeasonWeek(week) : WEEKS_PER_SEASON;
-    return (weekCount * WEEKLY_TRAINING) / getAgeFactor(REFERENCE_SKILL, seasonAge);
+    return weekCount / getAgeFactor(REFERENCE_SKILL, seasonAge);
   });
+  return (ACADEMY_WEEKS + seniorWeeks) * WEEKLY_TRAINING;
 }
 
 function getSkillSetCost(skills) {
   return sumBy(TALENT_SKILLS, (skill) =>
-    sumBy(range(START_LEVEL, skills[skill], 1), (level) => getLevelCost(skill, level)),
+    sumBy(range(skills[skill]), (level) => getLevelCost(skill, level)),
   );
 }
 

@@ -1,11 +1,12 @@
-import maxBy from 'lodash/maxBy.js';
 import mean from 'lodash/mean.js';
 import { SKILLS } from '../skills.js';
 
-/** A trainer's strongest skill, and the mean of his skill percentages as a fraction. */
-export function summarizeTrainer({ skillPercents }) {
+/** A trainer's highest level, the skills that have it, and his mean skill percentage as a fraction. */
+export function summarizeTrainer({ skills, skillPercents }) {
+  const bestLevel = Math.max(...Object.values(skills));
   return {
-    bestSkill: maxBy(SKILLS, (skill) => skillPercents[skill]),
+    bestLevel,
+    bestSkills: SKILLS.filter((skill) => skills[skill] === bestLevel),
     averageFraction: mean(Object.values(skillPercents)) / 100,
   };
 }

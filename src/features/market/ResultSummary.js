@@ -69,7 +69,7 @@ export function ResultSummary({ result, onSave }) {
           tone="warning"
           icon={Lock}
           message={t('market.summary.ignored')}
-          actionLabel={t('premium.seePlans')}
+          actionLabel={t('market.summary.unlock')}
           onAction={() => navigation.navigate('Premium', { feature: 'scoutFilters' })}
         />
       )}

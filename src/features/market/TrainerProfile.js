@@ -32,17 +32,26 @@ function SkillLine({ trainer, skill, isBest }) {
   );
 }
 
-function StrengthCard({ trainer, bestSkill }) {
+function StrengthCard({ bestLevel, bestSkills }) {
   const { t } = useTranslation();
-  const level = trainer.skills[bestSkill];
   return (
     <Card variant="highlighted" title={t('market.trainer.bestSkill')}>
-      <Column gap="xxs">
-        <Text variant="figureLarge">{t(`skills.names.${bestSkill}`)}</Text>
-        <Text variant="caption" tone="secondary">
-          {t('market.trainer.bestLevel', { level, levelName: t(`skills.levels.${level}`) })}
+      <Row gap="md">
+        <Text variant="figureHero" style={styles.level}>
+          {bestLevel}
         </Text>
-      </Column>
+        <Column flex gap="xxs">
+          <Text variant="bodyStrong">
+            {bestSkills.map((skill) => t(`skills.names.${skill}`)).join(' · ')}
+          </Text>
+          <Text variant="caption" tone="secondary">
+            {t('market.trainer.bestLevel', {
+              level: bestLevel,
+              levelName: t(`skills.levels.${bestLevel}`),
+            })}
+          </Text>
+        </Column>
+      </Row>
     </Card>
   );
 }
@@ -52,7 +61,7 @@ export function TrainerProfile({ trainer, listing }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
   const { formatMoney } = useMoneyFormat();
-  const { bestSkill, averageFraction } = summarizeTrainer(trainer);
+  const { bestLevel, bestSkills, averageFraction } = summarizeTrainer(trainer);
   const role = listing ? 'listed' : (trainer.assignment ?? 'none');
   return (
     <>
@@ -70,7 +79,7 @@ export function TrainerProfile({ trainer, listing }) {
       {listing ? (
         <AuctionCard listing={listing} />
       ) : (
-        <StrengthCard trainer={trainer} bestSkill={bestSkill} />
+        <StrengthCard bestLevel={bestLevel} bestSkills={bestSkills} />
       )}
       <Row align="stretch">
         <StatTile label={t('market.trainer.average')} value={formatPercent(averageFraction)} />
@@ -79,7 +88,12 @@ export function TrainerProfile({ trainer, listing }) {
       </Row>
       <Card title={t('player.sections.skills')}>
         {SKILLS.map((skill) => (
-          <SkillLine key={skill} trainer={trainer} skill={skill} isBest={skill === bestSkill} />
+          <SkillLine
+            key={skill}
+            trainer={trainer}
+            skill={skill}
+            isBest={bestSkills.includes(skill)}
+          />
         ))}
       </Card>
     </>

@@ -45,7 +45,6 @@ export function FilterNameSheet({ filter, onClose }) {
     >
       <CriteriaPills criteria={filter.criteria} />
       <TextField
-        autoFocus
         label={t('market.saved.name')}
         placeholder={t('market.saved.namePlaceholder')}
         returnKeyType="done"
