@@ -38,6 +38,9 @@ export function LicencesScreen() {
             ))}
           </DividedList>
         </Card>
+        <Text role="heading" variant="bodyStrong">
+          {t('account.licences.softwareTitle')}
+        </Text>
         {Object.entries(PACKAGES_BY_LICENCE).map(([licence, packageNames]) => (
           <Card
             key={licence}

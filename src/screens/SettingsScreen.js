@@ -4,6 +4,7 @@ import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import { useTranslation } from 'react-i18next';
 import { Card, Content, DividedList, Header, ListRow, Screen } from '../components';
 import { OfflineNotice } from '../features/club/SyncStatus';
+import { NotificationSettingsCard } from '../features/notifications/NotificationSettingsCard';
 import { CommunityCard } from '../features/settings/CommunityCard';
 import { DeleteAccountRow } from '../features/settings/DeleteAccountRow';
 import { ExportRow } from '../features/settings/ExportRow';
@@ -27,6 +28,7 @@ export function SettingsScreen({ navigation }) {
             <ExportRow />
           </DividedList>
         </Card>
+        <NotificationSettingsCard />
         <CommunityCard />
         <Card title={t('settings.information')}>
           <DividedList>

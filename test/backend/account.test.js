@@ -68,6 +68,18 @@ test('deletion leaves other users untouched', async () => {
   assert.deepEqual(await findUserData(otherUser), expectedPaths);
 });
 
+test('deletion leaves the anonymous community rows', async () => {
+  const user = await backend.signIn({ playerCount: 4, juniorCount: 0 });
+  await backend.syncFully(user);
+  await backend.call(user, 'contributePop');
+  const listPops = async () =>
+    (await firestore.collection('communityPops').get()).docs.map((pop) => pop.data());
+  const expectedPops = await listPops();
+  await deleteAccount(user);
+  assert.notDeepEqual(expectedPops, []);
+  assert.deepEqual(await listPops(), expectedPops);
+});
+
 test('a token issued before the deletion cannot call a function', async () => {
   const user = await createPopulatedUser();
   await deleteAccount(user);

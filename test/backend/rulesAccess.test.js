@@ -19,8 +19,28 @@ import {
 } from './rulesSupport/documents.js';
 import { createRulesEnvironment } from './rulesSupport/environment.js';
 
-const SERVER_COLLECTIONS = ['receipts', 'unknownCollection'];
-const SERVER_USER_COLLECTIONS = ['playerHistories', 'unknownCollection'];
+const SERVER_COLLECTIONS = [
+  'accountDeletions',
+  'accountLinks',
+  'communityContributions',
+  'communityPops',
+  'communityShards',
+  'followedListings',
+  'marketCopies',
+  'marketCopies/players/chunks',
+  'marketSales',
+  'matchReports',
+  'pushTokens',
+  'subscriptions',
+  'throttles',
+  'unknownCollection',
+];
+const SERVER_USER_COLLECTIONS = [
+  'juniorHistories',
+  'playerHistories',
+  'syncState',
+  'unknownCollection',
+];
 const SERVER_DOCUMENT = { value: 1 };
 
 const rules = await createRulesEnvironment();

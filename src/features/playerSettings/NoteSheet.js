@@ -24,7 +24,6 @@ export function NoteSheet({ playerName, savedNote, onSave, onClose }) {
     >
       <TextField
         multiline
-        autoFocus
         label={t('account.note.label', { name: playerName })}
         placeholder={t('account.note.placeholder')}
         value={text}

@@ -1,7 +1,7 @@
 import { useQuery } from '@tanstack/react-query';
-import { useEffect } from 'react';
-import { AppState } from 'react-native';
+import { useCallback, useEffect } from 'react';
 import { isPremiumActive } from '../../../functions/domain/premium.js';
+import { useForegroundEffect } from '../../hooks/useForegroundEffect';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useNow } from '../../hooks/useNow';
 import { useUserScope } from '../../hooks/useUserScope';
@@ -29,13 +29,13 @@ export function useEntitlementSync() {
     enabled: isOnline,
   });
 
-  useEffect(() => {
-    const subscription = AppState.addEventListener('change', (appState) => {
-      if (appState !== 'active') return;
-      scope.queryClient.refetchQueries({ queryKey: [QUERY_NAME], type: 'active', stale: true });
-    });
-    return () => subscription.remove();
+  const refetchIfStale = useCallback(() => {
+    scope.queryClient.refetchQueries(
+      { queryKey: [QUERY_NAME], type: 'active', stale: true },
+      { cancelRefetch: false },
+    );
   }, [scope]);
+  useForegroundEffect(refetchIfStale);
 
   // Open screens lock only when the store changes, and the passing of time does not change it.
   useEffect(() => {

@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import FileSpreadsheet from 'lucide-react-native/icons/file-spreadsheet';
+import Share from 'lucide-react-native/icons/share';
 import { useTranslation } from 'react-i18next';
 import { FREE_HISTORY_WEEK_COUNT } from '../../../functions/domain/premium.js';
-import { ListRow, useToast } from '../../components';
+import { Icon, ListRow, useToast } from '../../components';
 import { useServices } from '../../hooks/useServices';
 import { useAllJuniors, useAllPlayers, useClub, useIsPremium } from '../club/useClub';
 import { buildHistoryCsv } from './historyCsv';
@@ -41,6 +42,7 @@ export function ExportRow() {
       icon={FileSpreadsheet}
       title={t('settings.export.title')}
       subtitle={isPremium ? t('settings.export.premium') : t('settings.export.free', { weeks })}
+      trailing={<Icon icon={Share} tone="secondary" />}
       isDisabled={isPending}
       onPress={() => mutate()}
       testID="export-history"

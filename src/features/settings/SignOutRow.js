@@ -3,15 +3,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, ListRow } from '../../components';
 import { useAction } from '../../hooks/useAction';
-import { useSession } from '../session/useSession';
+import { useSignOut } from './useSignOut';
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const signOut = useAction(
-    useSession((state) => state.signOut),
-    { isErrorInline: true },
-  );
+  const signOut = useAction(useSignOut(), { isErrorInline: true });
 
   return (
     <>

@@ -1,4 +1,4 @@
-import memoize from 'lodash/memoize';
+import memoize from 'lodash/memoize.js';
 import Papa from 'papaparse';
 import { getAgeAtWeek, getSeason, getSeasonWeek } from '../../../functions/domain/calendar.js';
 import { toDisplayAmount } from '../../../functions/domain/currency.js';
@@ -68,7 +68,7 @@ export function buildHistoryCsv({ players, juniors, club, isPremium, delimiter, 
   // The same few labels repeat in thousands of rows.
   const context = { t: memoize(t), club };
   const getHistory = ({ history }) =>
-    getVisibleHistory(history, { isPremium, lastWeek: club.lastTrainingWeek });
+    getVisibleHistory(history, { isPremium, lastWeek: history.at(-1)?.week });
   const records = [
     ...players.flatMap((player) => createPlayerRecords(player, getHistory(player), context)),
     ...juniors.flatMap((junior) => createJuniorRecords(junior, getHistory(junior), context)),
