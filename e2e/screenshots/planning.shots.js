@@ -1,7 +1,11 @@
+import { setHours } from 'date-fns/setHours';
+import { startOfToday } from 'date-fns/startOfToday';
 import { SCENARIO_PLAYERS } from '../../dev/fakeGameServer/scenario.js';
-import { DAY_MS, HOUR_MS } from '../../functions/domain/calendar.js';
+import { DAY_MS } from '../../functions/domain/calendar.js';
 import { createTask } from '../../functions/domain/tasks/index.js';
 import { expect, test } from '../support/fixtures.js';
+
+const EVENING_HOUR = 18;
 
 const isQueryUrl = (url) => url.pathname.endsWith(':runQuery');
 
@@ -16,20 +20,20 @@ async function openAssistant(page, app) {
 }
 
 async function storeTasks(firestore, uid) {
-  const now = Date.now();
+  const thisEvening = setHours(startOfToday(), EVENING_HOUR).getTime();
   const tasks = [
     { title: 'Move Novak off defending training', urgent: true, source: 'audit' },
-    { title: 'Renew the head coach', dueAt: now - DAY_MS },
-    { title: 'Set Sunday’s line-up', dueAt: now + DAY_MS },
+    { title: 'Renew the head coach', dueAt: thisEvening - DAY_MS },
+    { title: 'Set Sunday’s line-up', dueAt: thisEvening + DAY_MS },
     {
       title: 'Give Okafor 90 minutes in the friendly so that he trains at full intensity',
-      dueAt: now + 3 * DAY_MS + HOUR_MS,
+      dueAt: thisEvening + 3 * DAY_MS,
     },
     { title: 'Scout a young keeper' },
     { title: 'Sell Pryce', done: true },
   ];
   for (const [index, { done = false, ...fields }] of tasks.entries()) {
-    const { id, ...task } = createTask({ id: `task-${index}`, ...fields }, now);
+    const { id, ...task } = createTask({ id: `task-${index}`, ...fields }, Date.now());
     await firestore.doc(`users/${uid}/tasks/${id}`).set({ ...task, done });
   }
 }
@@ -111,7 +115,7 @@ test('to-do list', async ({ page, app, backend, network, t, capture }) => {
   await capture('tasks-save-failed');
   await getButton(page, t('common.close')).click();
   await capture('tasks-discard');
-  await getButton(page, t('tasks.discard.confirm')).click();
+  await getButton(page, t('common.discard.confirm')).click();
 
   await network.setOffline(true);
   await capture('tasks-offline');

@@ -20,20 +20,20 @@ export function FormSheet({ title, hasChanges, onClose, children, ...sheetProps 
   return (
     <Sheet
       isOpen
-      title={isConfirming ? t('tasks.discard.title') : title}
+      title={isConfirming ? t('common.discard.title') : title}
       isSwipeDisabled={hasChanges}
       onClose={handleClose}
       {...sheetProps}
     >
       {isConfirming ? (
         <>
-          <Text tone="secondary">{t('tasks.discard.message')}</Text>
+          <Text tone="secondary">{t('common.discard.message')}</Text>
           <Button
             variant="secondary"
-            label={t('tasks.discard.keep')}
+            label={t('common.discard.keep')}
             onPress={() => setIsConfirming(false)}
           />
-          <Button variant="danger" label={t('tasks.discard.confirm')} onPress={onClose} />
+          <Button variant="danger" label={t('common.discard.confirm')} onPress={onClose} />
         </>
       ) : (
         children

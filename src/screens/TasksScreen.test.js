@@ -101,6 +101,24 @@ describe('the list', () => {
     expect(getStoredTasks(services)).toMatchObject([{ done: true }]);
   });
 
+  test('unchecks a task again when the write fails', async () => {
+    const { services } = await renderTasks([LINE_UP_TASK]);
+    services.documents.updateDocument.mockImplementation(failWith('no_connection'));
+    await pressElement(getTaskScreen().getByRole('checkbox'));
+    expect(getTaskScreen().getByRole('checkbox')).not.toBeChecked();
+    expect(screen.getByText('No connection – try again')).toBeOnTheScreen();
+  });
+
+  test('clears only the done tasks', async () => {
+    await renderTasks([
+      LINE_UP_TASK,
+      buildTask('A', { done: true }),
+      buildTask('B', { done: true }),
+    ]);
+    await pressButton('Clear');
+    expect(getTitles()).toEqual([LINE_UP_TASK.title]);
+  });
+
   test('deletes a swiped task and restores it on undo', async () => {
     const { services } = await renderTasks([LINE_UP_TASK]);
     fireEvent(screen.UNSAFE_getByType(SwipeToDelete), 'delete');

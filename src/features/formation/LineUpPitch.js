@@ -1,7 +1,8 @@
+import uniqBy from 'lodash/uniqBy';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { getPitchCoordinates } from '../../../functions/domain/matches/pitchLayout.js';
-import { Icon } from '../../components';
+import { Icon, Row, Text } from '../../components';
 import { Pitch, PitchMarker } from '../../components/Pitch';
 import { useFormat } from '../../hooks/useFormat';
 import { colors, radii, spacing } from '../../theme';
@@ -13,7 +14,7 @@ const PITCH_ASPECT_RATIO = 0.8;
 function StatusBadge({ status }) {
   return (
     <View style={styles.badge}>
-      <Icon icon={status.icon} tone={status.tone} size="iconSmall" />
+      <Icon icon={status.icon} tone={status.tone} isFilled={status.isFilled} size="iconSmall" />
     </View>
   );
 }
@@ -52,28 +53,49 @@ function SlotMarker({ slot: { position, player, rating }, ...markerProps }) {
   );
 }
 
+function StatusLegend({ slots }) {
+  const { t } = useTranslation();
+  const statuses = slots.map(({ player }) => player && getPlayerStatus(t, player)).filter(Boolean);
+  if (statuses.length === 0) return null;
+  return (
+    <Row wrap gap="md" justify="center">
+      {uniqBy(statuses, 'label').map((status) => (
+        <Row key={status.label} gap="xs">
+          <StatusBadge status={status} />
+          <Text variant="small" tone="secondary">
+            {status.label}
+          </Text>
+        </Row>
+      ))}
+    </Row>
+  );
+}
+
 /** `slots` come from `describeLineUp`. */
 export function LineUpPitch({ shape, slots, selectedIndex, onSelectSlot }) {
   const { t } = useTranslation();
   const coordinates = getPitchCoordinates(slots.map(({ position }) => position));
   return (
-    <Pitch
-      aspectRatio={PITCH_ASPECT_RATIO}
-      role="group"
-      aria-label={t('formation.pitch', { shape })}
-      testID="line-up"
-    >
-      {slots.map((slot, index) => (
-        <SlotMarker
-          key={index}
-          slot={slot}
-          {...coordinates[index]}
-          isSelected={index === selectedIndex}
-          onPress={() => onSelectSlot(index)}
-          testID={`slot-${index}`}
-        />
-      ))}
-    </Pitch>
+    <>
+      <Pitch
+        aspectRatio={PITCH_ASPECT_RATIO}
+        role="group"
+        aria-label={t('formation.pitch', { shape })}
+        testID="line-up"
+      >
+        {slots.map((slot, index) => (
+          <SlotMarker
+            key={index}
+            slot={slot}
+            {...coordinates[index]}
+            isSelected={index === selectedIndex}
+            onPress={() => onSelectSlot(index)}
+            testID={`slot-${index}`}
+          />
+        ))}
+      </Pitch>
+      <StatusLegend slots={slots} />
+    </>
   );
 }
 

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getAbsenceReason } from '../../../functions/domain/formation/index.js';
-import { Card, DividedList, ListRow } from '../../components';
+import { Card, DividedList, Icon, ListRow } from '../../components';
 import { getPlayerStatus } from './playerStatus';
 
 /** Names the players whom an automatic line-up leaves out, and why. */
@@ -12,12 +12,12 @@ export function UnavailablePlayersCard({ players }) {
     <Card title={t('formation.unavailable')} testID="unavailable-players">
       <DividedList>
         {unavailablePlayers.map((player) => {
-          const { label, icon, tone } = getPlayerStatus(t, player);
+          const { label, ...iconProps } = getPlayerStatus(t, player);
           return (
             <ListRow
               key={player.id}
-              icon={icon}
-              iconTone={tone}
+              leading={<Icon {...iconProps} />}
+
               title={player.name}
               subtitle={label}
             />

@@ -4,7 +4,7 @@ import Timer from 'lucide-react-native/icons/timer';
 import { getAbsenceReason, isShortOfMinutes } from '../../../functions/domain/formation/index.js';
 import { getInjuryWeeks } from '../../../functions/domain/injury.js';
 
-/** What matters most about picking `player`, as `{ label, icon, tone }`, or null. */
+/** What matters most about picking `player`, as `{ label, icon, tone, isFilled? }`, or null. */
 export function getPlayerStatus(t, player) {
   const absenceReason = getAbsenceReason(player);
   if (absenceReason === 'injured') {
@@ -15,7 +15,12 @@ export function getPlayerStatus(t, player) {
     };
   }
   if (absenceReason === 'suspended')
-    return { label: t('formation.status.suspended'), icon: RectangleVertical, tone: 'negative' };
+    return {
+      label: t('formation.status.suspended'),
+      icon: RectangleVertical,
+      isFilled: true,
+      tone: 'negative',
+    };
   if (isShortOfMinutes(player))
     return { label: t('formation.status.shortOfMinutes'), icon: Timer, tone: 'accent' };
   return player.injuryDays > 0

@@ -1,8 +1,10 @@
+import { useNavigation } from '@react-navigation/native';
 import ListChecks from 'lucide-react-native/icons/list-checks';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Card,
+  CardLink,
   Column,
   Content,
   EmptyState,
@@ -16,6 +18,7 @@ import {
 } from '../../components';
 import { useAction } from '../../hooks/useAction';
 import { useFormat } from '../../hooks/useFormat';
+import { openRoute } from '../../navigation/openRoute';
 import { spacing } from '../../theme';
 import { TaskRow } from './TaskRow';
 
@@ -49,6 +52,7 @@ function TaskSummary({ openTasks, urgentCount, overdueCount }) {
 
 function TaskListPlaceholder({ tasks }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   if (tasks.isLoading) return <Skeleton />;
   if (tasks.error) return <ErrorState error={tasks.error} onRetry={tasks.refetch} />;
   return (
@@ -56,6 +60,8 @@ function TaskListPlaceholder({ tasks }) {
       icon={ListChecks}
       title={t('tasks.empty.title')}
       message={t('tasks.empty.message')}
+      actionLabel={t('tasks.empty.action')}
+      onAction={() => openRoute(navigation, 'Training', { section: 'audit' })}
     />
   );
 }
@@ -74,13 +80,20 @@ export function TaskList({ tasks }) {
   function renderItem({ item }) {
     if (item === DONE_HEADING) {
       return (
-        <Text role="heading" variant="label" tone="secondary" style={styles.heading}>
-          {t('tasks.doneHeading')}
-        </Text>
+        <Row justify="space-between" style={styles.heading}>
+          <Text role="heading" variant="label" tone="secondary">
+            {t('tasks.doneHeading')}
+          </Text>
+          <CardLink
+            label={t('tasks.clearDone')}
+            isDisabled={!tasks.isOnline}
+            onPress={() => tasks.deleteTasks(doneTasks)}
+          />
+        </Row>
       );
     }
     return (
-      <SwipeToDelete isDisabled={!tasks.isOnline} onDelete={() => tasks.deleteTask(item)}>
+      <SwipeToDelete isDisabled={!tasks.isOnline} onDelete={() => tasks.deleteTasks([item])}>
         <Card style={styles.task}>
           <TaskRow task={item} {...tasks.rowProps} />
         </Card>

@@ -23,20 +23,24 @@ function DueLabel({ task, now }) {
   );
 }
 
-/** A checkbox beside a button that opens the task. `isDisabled` affects only the checkbox. */
-export function TaskRow({ task, now, isDisabled, onToggle, onEdit }) {
+/**
+ * A checkbox beside a button that opens the task. `isDisabled` affects only the checkbox, and that
+ * of `toggledTask` shows its new state while the write is pending.
+ */
+export function TaskRow({ task, now, toggledTask, isDisabled, onToggle, onEdit }) {
   const { t } = useTranslation();
+  const isChecked = task === toggledTask ? !task.done : task.done;
   return (
     <Row gap="xxs">
       <Touchable
         role="checkbox"
-        aria-checked={task.done}
+        aria-checked={isChecked}
         aria-label={task.title}
         isDisabled={isDisabled}
         onPress={() => onToggle(task)}
         style={styles.checkbox}
       >
-        <Icon icon={task.done ? CircleCheck : Circle} tone={task.done ? 'positive' : 'secondary'} />
+        <Icon icon={isChecked ? CircleCheck : Circle} tone={isChecked ? 'positive' : 'secondary'} />
       </Touchable>
       <Touchable
         accessibilityHint={t('tasks.edit')}

@@ -18,23 +18,25 @@ export function useTasks() {
   const { items, isLoading, error, refetch, createId, saveItem, updateItem, removeItem } =
     useCollection('tasks');
   const [editedTask, setEditedTask] = useState(null);
+  const [toggledTask, setToggledTask] = useState(null);
   const summary = useMemo(() => summariseTasks(items, now), [items, now]);
-  const restoreAction = useAction(saveItem);
+  const restoreAction = useAction((tasks) => Promise.all(tasks.map(saveItem)));
 
-  function offerUndo(message, task) {
-    showToast({ message, actionLabel: t('common.undo'), onAction: () => restoreAction.run(task) });
+  function offerUndo(message, tasks) {
+    showToast({ message, actionLabel: t('common.undo'), onAction: () => restoreAction.run(tasks) });
   }
 
-  async function deleteTask(task) {
-    await removeItem(task.id);
-    offerUndo(t('tasks.toast.deleted'), task);
+  async function deleteTasks(tasks) {
+    await Promise.all(tasks.map(({ id }) => removeItem(id)));
+    offerUndo(t('tasks.toast.deleted', { count: tasks.length }), tasks);
   }
 
-  const deleteAction = useAction(deleteTask);
+  const deleteAction = useAction(deleteTasks);
   const toggleAction = useAction(async (task) => {
     haptics.playTick();
-    await updateItem(task.id, { done: !task.done });
-    if (!task.done) offerUndo(t('tasks.toast.done'), task);
+    setToggledTask(task);
+    await updateItem(task.id, { done: !task.done }).finally(() => setToggledTask(null));
+    if (!task.done) offerUndo(t('tasks.toast.done'), [task]);
   });
 
   return {
@@ -44,12 +46,18 @@ export function useTasks() {
     refetch,
     isOnline,
     startNewTask: () => setEditedTask(createTask({ id: createId() }, Date.now())),
-    deleteTask: deleteAction.run,
-    rowProps: { now, isDisabled: !isOnline, onToggle: toggleAction.run, onEdit: setEditedTask },
+    deleteTasks: deleteAction.run,
+    rowProps: {
+      now,
+      toggledTask,
+      isDisabled: !isOnline,
+      onToggle: toggleAction.run,
+      onEdit: setEditedTask,
+    },
     editorProps: {
       task: editedTask,
       onSave: saveItem,
-      onDelete: deleteTask,
+      onDelete: (task) => deleteTasks([task]),
       onClose: () => setEditedTask(null),
     },
   };
