@@ -11,6 +11,8 @@ export const MEASURES = [
   { name: 'allSkills26', label: 'All skills, 26 weeks (levels)', maximum: 0.43, aim: 0.38 },
   { name: 'selectedSkill13', label: 'Selected skill, 13 weeks (levels)', maximum: 0.62, aim: 0.5 },
   { name: 'selectedSkill26', label: 'Selected skill, 26 weeks (levels)', maximum: 1.18, aim: 0.88 },
+  { name: 'unchangedSkill13', label: 'Same, assignment unchanged, 13 weeks' },
+  { name: 'unchangedSkill26', label: 'Same, assignment unchanged, 26 weeks' },
   { name: 'rangeCoverage', label: 'Pops inside the likely range', minimum: 0.8, maximum: 0.92 },
   { name: 'rangeWidth', label: 'Mean width of the range (weeks)', maximum: 2.5 },
 ];

@@ -8,17 +8,23 @@ const FIRST_ORIGIN_WEEK = 997;
 export const HORIZONS = [WEEKS_PER_SEASON, 2 * WEEKS_PER_SEASON];
 export const SCORED_SKILLS = SKILLS.filter((skill) => skill !== 'stamina');
 
+function isAssignmentKept(row, laterRows, endWeek) {
+  return laterRows.every(
+    (later) =>
+      later.week > endWeek ||
+      (later.trainingKind === row.trainingKind && later.trainedSkill === row.trainedSkill),
+  );
+}
+
 /** The weeks until `skill` next rose, capped at 52; null if the history ends before either. */
 function getPopOutcome(row, laterRows, skill) {
   const popIndex = laterRows.findIndex((later) => later.skills[skill] > row.skills[skill]);
   const endRow = popIndex >= 0 ? laterRows[popIndex] : laterRows.at(-1);
   if (!endRow || (popIndex < 0 && endRow.week - row.week < PROJECTION_WEEKS)) return null;
-  const rowsUntilEnd = laterRows.slice(0, laterRows.indexOf(endRow) + 1);
+
   return {
     weeks: Math.min(PROJECTION_WEEKS, endRow.week - row.week),
-    isAssignmentUnchanged: rowsUntilEnd.every(
-      (later) => later.trainingKind === row.trainingKind && later.trainedSkill === row.trainedSkill,
-    ),
+    isAssignmentUnchanged: isAssignmentKept(row, laterRows, endRow.week),
   };
 }
 
@@ -30,11 +36,15 @@ function getSkillOutcomes(row, laterRows) {
   const horizonRows = HORIZONS.map((weeks) =>
     laterRows.find((later) => later.week === row.week + weeks),
   );
+  const keptAssignments = HORIZONS.map((weeks) =>
+    isAssignmentKept(row, laterRows, row.week + weeks),
+  );
   return SCORED_SKILLS.filter((skill) => isTrainable(row, skill)).map((skill) => {
     const isSelected = row.trainingKind === 'advanced' && row.trainedSkill === skill;
     return {
       skill,
       isSelected,
+      keptAssignments,
       pop: isSelected ? getPopOutcome(row, laterRows, skill) : null,
       levels: horizonRows.map((horizonRow) => horizonRow?.skills[skill] ?? null),
     };

@@ -23,13 +23,14 @@ function measurePop(prediction, pop) {
   };
 }
 
-function measureOutcome(prediction, { pop, levels, isSelected }) {
+function measureOutcome(prediction, { pop, levels, isSelected, keptAssignments }) {
   const measures = pop ? measurePop(prediction, pop) : {};
   HORIZONS.forEach((weeks, index) => {
     if (levels[index] === null) return;
     const error = Math.abs(prediction.getLevel(weeks) - levels[index]);
     measures[`allSkills${weeks}`] = error;
     if (isSelected) measures[`selectedSkill${weeks}`] = error;
+    if (isSelected && keptAssignments[index]) measures[`unchangedSkill${weeks}`] = error;
   });
   return measures;
 }

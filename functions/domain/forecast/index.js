@@ -20,7 +20,7 @@ export { explainForecast } from './explanation.js';
 export { forecastPlayer } from './forecastPlayer.js';
 export { PLANNER_WEEKS, findTargetArrival, getTotalGain, simulatePlan } from './planner.js';
 export { buildPredictionRecord } from './predictionRecord.js';
-export { PROJECTION_WEEKS, getProjectedPops } from './projection.js';
+export { PROJECTION_WEEKS, getProjectedPops, isProjectionRaised } from './projection.js';
 export { TALENT_SKILLS, estimateTalent } from './talent.js';
 export { getTrainingPlan, getUsualIntensity, resolveTrainingPlan } from './trainingPlan.js';
 export { REQUIRED_POSITIONS, getTrainingShare } from './trainingShare.js';

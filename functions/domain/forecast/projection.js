@@ -15,6 +15,19 @@ export function roundWeeksPerPop(weeks) {
   return Math.max(0.1, roundToTenth(weeks));
 }
 
+function getFormulaGain(weekCount, weeksPerPop) {
+  return Math.floor(weekCount / weeksPerPop + EPSILON);
+}
+
+/** Whether the level projected `weekCount` weeks ahead exceeds the formula, thanks to earlier progress. */
+export function isProjectionRaised({ level, projectedLevels, projectedWeeksPerPop }, weekCount) {
+  const weeksPerPop = projectedWeeksPerPop[weekCount - 1];
+  return (
+    weeksPerPop !== null &&
+    projectedLevels[weekCount - 1] > level + getFormulaGain(weekCount, weeksPerPop)
+  );
+}
+
 /** The mutable state of a week-by-week simulation of one skill that starts from no progress. */
 export function createProjection({ skill, level, talent }) {
   return {
@@ -51,7 +64,7 @@ export function advanceProjection(projection, training, hasPopped) {
   let levelCount = 0;
   if (gain > 0) {
     projection.weeksPerPop = roundWeeksPerPop(projection.weekCount / gain);
-    levelCount = Math.floor(projection.weekCount / projection.weeksPerPop + EPSILON);
+    levelCount = getFormulaGain(projection.weekCount, projection.weeksPerPop);
   }
   const level = startLevel + (hasPopped && levelCount === 0 ? 1 : levelCount);
   if (level > projection.level && projection.level < projection.cap) {

@@ -1,4 +1,5 @@
 import groupBy from 'lodash/groupBy.js';
+import maxBy from 'lodash/maxBy.js';
 import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
 import { PROJECTION_WEEKS } from './projection.js';
@@ -22,13 +23,13 @@ export function getNextPop(forecast) {
 
 /**
  * The skill that a player's forecast leads with: the selected one while it grows, since a manager
- * waits for that pop; else the next to pop; else the selected or first one.
+ * waits for that pop; else the next to pop; else the selected or the highest one.
  */
 export function getLeadingSkill(forecast) {
   const selected = Object.values(forecast).find(({ isSelected }) => isSelected);
   if (selected && selected.weeksUntilPop !== null && selected.weeksUntilPop <= PROJECTION_WEEKS)
     return selected.skill;
-  return (getNextPop(forecast) ?? selected ?? forecast.pace).skill;
+  return (getNextPop(forecast) ?? selected ?? maxBy(Object.values(forecast), 'level')).skill;
 }
 
 /** Every pop expected within `weekCount` weeks as `{player, pop}`, soonest and most certain first. */

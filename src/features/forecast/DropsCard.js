@@ -2,12 +2,14 @@ import orderBy from 'lodash/orderBy';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
 import { Card, DividedList, Text } from '../../components';
+import { HiddenHistoryNotice, useOpenHistoryPlans } from './HiddenHistoryNotice';
 import { LevelChangeRow } from './LevelChangeRow';
 import { useVisibleRows } from './useVisibleRows';
 
 /** The skill drops seen in an ageing player's history, newest first. */
 export function DropsCard({ forecast }) {
   const { t } = useTranslation();
+  const openPlans = useOpenHistoryPlans();
   const drops = orderBy(
     Object.values(forecast).flatMap((skillForecast) => skillForecast.drops),
     'week',
@@ -29,12 +31,16 @@ export function DropsCard({ forecast }) {
           ))}
         </DividedList>
       )}
-      {(drops.length === 0 || hiddenCount > 0) && (
+      {drops.length === 0 && (
         <Text variant="caption" tone="secondary">
-          {hiddenCount > 0
-            ? t('forecast.drops.hidden', { count: hiddenCount })
-            : t('forecast.drops.none')}
+          {t('forecast.drops.none')}
         </Text>
+      )}
+      {hiddenCount > 0 && (
+        <HiddenHistoryNotice
+          message={t('forecast.drops.hidden', { count: hiddenCount })}
+          onOpenPlans={openPlans}
+        />
       )}
     </Card>
   );

@@ -89,9 +89,14 @@ const Plot = memo(function Plot({ layout, width }) {
   );
 });
 
-const Legend = memo(function Legend({ hasDrop }) {
+const Legend = memo(function Legend({ layout: { changes, ranges } }) {
   const { t } = useTranslation();
-  const entries = ['pop', ...(hasDrop ? ['drop'] : []), 'projection', 'range'];
+  const entries = [
+    changes.some(({ isPop }) => isPop) && 'pop',
+    changes.some(({ isPop }) => !isPop) && 'drop',
+    'projection',
+    ranges.length > 0 && 'range',
+  ].filter(Boolean);
   return (
     <Row aria-hidden wrap gap="md" justify="center" style={styles.legend}>
       {entries.map((entry) => (
@@ -144,7 +149,7 @@ export function ForecastChart({ history, skillForecast, weeks }) {
           </>
         )}
       </View>
-      <Legend hasDrop={layout.changes.some(({ isPop }) => !isPop)} />
+      <Legend layout={layout} />
     </View>
   );
 }

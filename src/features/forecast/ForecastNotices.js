@@ -9,14 +9,15 @@ import { useForecastText } from './useForecastText';
 
 function ProgressNotice({ skillForecast }) {
   const { t } = useTranslation();
-  const { skill, unobservedWeeks, isProgressKnown, pops } = skillForecast;
+  const { skill, unobservedWeeks, isProgressKnown, pops, drops } = skillForecast;
   if (unobservedWeeks > 0) {
     return (
       <Banner icon={CalendarX} message={t('forecast.notices.gap', { count: unobservedWeeks })} />
     );
   }
   if (isProgressKnown) return null;
-  const key = pops.length > 0 ? 'forecast.notices.progressReset' : 'forecast.notices.noPop';
+  const key =
+    pops.length + drops.length > 0 ? 'forecast.notices.progressReset' : 'forecast.notices.noPop';
   return <Banner icon={EyeOff} message={t(key, { skill: t(`skills.inline.${skill}`) })} />;
 }
 

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import CircleQuestionMark from 'lucide-react-native/icons/circle-question-mark';
-import LogOut from 'lucide-react-native/icons/log-out';
 import Route from 'lucide-react-native/icons/route';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -10,7 +9,7 @@ import {
   getLeadingSkill,
   resolveTrainingPlan,
 } from '../../../functions/domain/forecast/index.js';
-import { Card, DividedList, EmptyState, ListRow } from '../../components';
+import { Card, DividedList, ListRow } from '../../components';
 import { spacing } from '../../theme';
 import { DropsCard } from './DropsCard';
 import { ForecastNotices } from './ForecastNotices';
@@ -48,7 +47,8 @@ function ActionsCard({ player, isListed, onExplain }) {
   );
 }
 
-function PlayerForecast({ player }) {
+/** The cards of a current or listed player's forecast, for a `Content`. A listed one has no `history`. */
+export function ForecastSection({ player }) {
   const forecast = usePlayerForecast(player);
   const input = useForecastInput(player);
   const visibleHistory = useVisibleRows(input.history);
@@ -91,21 +91,6 @@ function PlayerForecast({ player }) {
       />
     </>
   );
-}
-
-/** The cards of a player's forecast, for a `Content`. A listed player has no `history`. */
-export function ForecastSection({ player }) {
-  const { t } = useTranslation();
-  if (player.isFormer) {
-    return (
-      <EmptyState
-        icon={LogOut}
-        title={t('forecast.former.title')}
-        message={t('forecast.former.message')}
-      />
-    );
-  }
-  return <PlayerForecast key={player.id} player={player} />;
 }
 
 const styles = StyleSheet.create({ actions: { paddingVertical: spacing.xs } });

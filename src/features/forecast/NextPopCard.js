@@ -6,6 +6,7 @@ import { useFormat } from '../../hooks/useFormat';
 import { SOURCE_LOOKS } from './sourceLooks';
 import { useForecastText } from './useForecastText';
 
+const MAX_LARGE_FIGURE_LENGTH = 3;
 const IDLE_RINGS = {
   atCap: { icon: Trophy, tone: 'warning', progress: 1 },
   notTrained: { icon: Pause, tone: 'secondary', progress: 0 },
@@ -25,15 +26,18 @@ function PopRing({ skillForecast }) {
     );
   }
   const percent = formatPercent(progress);
-  const isGuess = !isProgressKnown && status !== 'due';
+  const figure = isProgressKnown || status === 'due' ? percent : `~${percent}`;
   return (
     <ProgressRing
       progress={progress}
       tone={status === 'due' ? 'positive' : 'accent'}
       label={t('forecast.progressLabel', { percent })}
     >
-      <Text variant="figure" maxFontSizeMultiplier={1}>
-        {isGuess ? `~${percent}` : percent}
+      <Text
+        variant={figure.length > MAX_LARGE_FIGURE_LENGTH ? 'figureSmall' : 'figure'}
+        maxFontSizeMultiplier={1}
+      >
+        {figure}
       </Text>
     </ProgressRing>
   );
@@ -43,7 +47,7 @@ function PopRing({ skillForecast }) {
 export function NextPopCard({ skillForecast, trainingPlan, onPress }) {
   const { t } = useTranslation();
   const text = useForecastText();
-  const { skill, level, source, weeksUntilPop } = skillForecast;
+  const { source, weeksUntilPop } = skillForecast;
   const hasPop = weeksUntilPop !== null;
   const { icon, tone } = SOURCE_LOOKS[source];
   return (
@@ -59,7 +63,7 @@ export function NextPopCard({ skillForecast, trainingPlan, onPress }) {
           <Text variant="label" tone="accent">
             {hasPop
               ? t('forecast.nextPop', { step: text.formatStep(skillForecast) })
-              : `${t(`skills.names.${skill}`)} ${level}`}
+              : text.formatLevel(skillForecast)}
           </Text>
           <Text variant="figureLarge">{text.formatVerdict(skillForecast, 'headline')}</Text>
           <Text variant="caption" tone="secondary">

@@ -7,7 +7,7 @@ import { useForecastText } from './useForecastText';
 /** The next pop of every skill except `shownSkill`, soonest first. */
 export function OtherSkillsCard({ forecast, shownSkill, trainingPlan, onExplain }) {
   const { t } = useTranslation();
-  const { formatStep, formatTiming } = useForecastText();
+  const { formatLevel, formatStep, formatTiming } = useForecastText();
   const skillForecasts = sortBy(
     Object.values(forecast).filter(({ skill }) => skill !== shownSkill),
     ({ weeksUntilPop }) => weeksUntilPop ?? Infinity,
@@ -16,13 +16,13 @@ export function OtherSkillsCard({ forecast, shownSkill, trainingPlan, onExplain 
     <Card title={t('forecast.otherSkills')}>
       <DividedList>
         {skillForecasts.map((skillForecast) => {
-          const { skill, level, weeksUntilPop } = skillForecast;
+          const { skill, weeksUntilPop } = skillForecast;
           const hasPop = weeksUntilPop !== null;
           return (
             <PopRow
               key={skill}
               skillForecast={skillForecast}
-              title={hasPop ? formatStep(skillForecast) : `${t(`skills.names.${skill}`)} ${level}`}
+              title={hasPop ? formatStep(skillForecast) : formatLevel(skillForecast)}
               subtitle={formatTiming(skillForecast, trainingPlan)}
               onPress={hasPop ? () => onExplain(skill) : undefined}
               testID={`other-skill-${skill}`}

@@ -18,6 +18,7 @@ import {
   Text,
 } from '../../components';
 import { useAllPlayers } from '../club/useClub';
+import { HiddenHistoryNotice, useOpenHistoryPlans } from './HiddenHistoryNotice';
 import { useForecastText } from './useForecastText';
 import { useVisibleRows } from './useVisibleRows';
 
@@ -28,7 +29,7 @@ const OUTCOME_LOOKS = {
   late: { tone: 'warning' },
 };
 
-function RecordList({ pops, players }) {
+function RecordList({ pops, players, onOpenPlans }) {
   const { t } = useTranslation();
   const { formatStep, formatRange } = useForecastText();
   const visiblePops = useVisibleRows(pops);
@@ -65,9 +66,10 @@ function RecordList({ pops, players }) {
         ))}
       </DividedList>
       {visiblePops.length < pops.length && (
-        <Text variant="caption" tone="secondary">
-          {t('forecast.why.hiddenPops', { count: pops.length - visiblePops.length })}
-        </Text>
+        <HiddenHistoryNotice
+          message={t('forecast.why.hiddenPops', { count: pops.length - visiblePops.length })}
+          onOpenPlans={onOpenPlans}
+        />
       )}
     </>
   );
@@ -79,6 +81,8 @@ export function PredictionRecordCard() {
   const players = useAllPlayers();
   const { pops, hitCount } = useMemo(() => buildPredictionRecord(players), [players]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const closeSheet = () => setIsSheetOpen(false);
+  const openPlans = useOpenHistoryPlans(closeSheet);
   const title = t('forecast.record.title');
 
   if (pops.length === 0) {
@@ -123,11 +127,11 @@ export function PredictionRecordCard() {
       <Sheet
         isOpen={isSheetOpen}
         title={title}
-        onClose={() => setIsSheetOpen(false)}
+        onClose={closeSheet}
         testID="prediction-record-sheet"
       >
         <Text variant="bodyStrong">{summary}</Text>
-        <RecordList pops={pops} players={players} />
+        <RecordList pops={pops} players={players} onOpenPlans={openPlans} />
       </Sheet>
     </>
   );

@@ -5,7 +5,7 @@ import { useCallback, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { WEEKS_PER_SEASON } from '../../../functions/domain/calendar.js';
-import { PROJECTION_WEEKS } from '../../../functions/domain/forecast/index.js';
+import { PROJECTION_WEEKS, isProjectionRaised } from '../../../functions/domain/forecast/index.js';
 import { SKILLS } from '../../../functions/domain/skills.js';
 import { Card, ChipGroup, Column, Icon, Row, Slider, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
@@ -36,24 +36,30 @@ function Readout({ skillForecast, weeks }) {
   const { formatNumber } = useFormat();
   const { level, projectedLevels, projectedWeeksPerPop } = skillForecast;
   const weeksPerPop = projectedWeeksPerPop[weeks - 1];
+  const paceKey = isProjectionRaised(skillForecast, weeks)
+    ? 'forecast.projection.paceWithProgress'
+    : 'forecast.projection.pace';
   return (
-    <Row>
-      <Column flex gap="xxs">
-        <Text variant="bodyStrong">{t('forecast.projection.inWeeks', { count: weeks })}</Text>
-        <Text variant="caption" tone="secondary">
-          {weeksPerPop === null
-            ? t('forecast.projection.noGrowth')
-            : t('forecast.projection.pace', { weeks: formatNumber(weeksPerPop, 1) })}
+    <Column gap="xxs">
+      <Row>
+        <Text variant="heading" style={styles.horizon}>
+          {t('forecast.projection.inWeeks', { count: weeks })}
         </Text>
-      </Column>
-      <Text variant="figureLarge" tone="secondary" testID="current-level">
-        {level}
+        <Text variant="figureLarge" tone="secondary" testID="current-level">
+          {level}
+        </Text>
+        <Icon icon={ArrowRight} tone="secondary" />
+        <Text variant="figureLarge" tone="accent" testID="projected-level">
+          {projectedLevels[weeks - 1]}
+        </Text>
+      </Row>
+      {/* One line, so that the slider does not move under the finger. */}
+      <Text variant="caption" tone="secondary" numberOfLines={1} adjustsFontSizeToFit>
+        {weeksPerPop === null
+          ? t('forecast.projection.noGrowth')
+          : t(paceKey, { weeks: formatNumber(weeksPerPop, 1) })}
       </Text>
-      <Icon icon={ArrowRight} tone="secondary" />
-      <Text variant="figureLarge" tone="accent" testID="projected-level">
-        {projectedLevels[weeks - 1]}
-      </Text>
-    </Row>
+    </Column>
   );
 }
 
@@ -139,5 +145,6 @@ export function ProjectionCard({ forecast, skill, leadingSkill, history, onSkill
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.sm },
   scale: { marginTop: -spacing.sm, pointerEvents: 'none' },
+  horizon: { flex: 1 },
   gain: { flex: 1 },
 });

@@ -18,6 +18,7 @@ import {
   Text,
 } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { HiddenHistoryNotice, useOpenHistoryPlans } from './HiddenHistoryNotice';
 import { LevelChangeRow } from './LevelChangeRow';
 import { SOURCE_LOOKS } from './sourceLooks';
 import { useForecastText } from './useForecastText';
@@ -115,7 +116,7 @@ function AssumedTraining({ skillForecast: { skill, share, missedWeeks }, trainin
   );
 }
 
-function PopList({ pops }) {
+function PopList({ pops, onOpenPlans }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const visiblePops = useVisibleRows(pops);
@@ -146,18 +147,22 @@ function PopList({ pops }) {
       {listedPops.length < visiblePops.length && (
         <Button variant="ghost" label={t('common.seeAll')} onPress={() => setIsExpanded(true)} />
       )}
-      {(pops.length === 0 || hiddenCount > 0) && (
+      {pops.length === 0 && (
         <Text variant="caption" tone="secondary">
-          {hiddenCount > 0
-            ? t('forecast.why.hiddenPops', { count: hiddenCount })
-            : t('forecast.why.noPops')}
+          {t('forecast.why.noPops')}
         </Text>
+      )}
+      {hiddenCount > 0 && (
+        <HiddenHistoryNotice
+          message={t('forecast.why.hiddenPops', { count: hiddenCount })}
+          onOpenPlans={onOpenPlans}
+        />
       )}
     </Card>
   );
 }
 
-function Explanation({ forecast, skill, trainingPlan }) {
+function Explanation({ forecast, skill, trainingPlan, onOpenPlans }) {
   const { t } = useTranslation();
   const text = useForecastText();
   const skillForecast = forecast[skill];
@@ -182,7 +187,7 @@ function Explanation({ forecast, skill, trainingPlan }) {
       ) : (
         <Text tone="secondary">{text.formatTiming(skillForecast, trainingPlan)}</Text>
       )}
-      <PopList pops={pops} />
+      <PopList pops={pops} onOpenPlans={onOpenPlans} />
     </>
   );
 }
@@ -190,6 +195,7 @@ function Explanation({ forecast, skill, trainingPlan }) {
 /** The evidence behind the forecast of `skill`. The sheet is closed while `skill` is null. */
 export function WhySheet({ onClose, ...props }) {
   const { t } = useTranslation();
+  const openPlans = useOpenHistoryPlans(onClose);
   return (
     <Sheet
       isOpen={props.skill !== null}
@@ -197,7 +203,7 @@ export function WhySheet({ onClose, ...props }) {
       onClose={onClose}
       testID="why-sheet"
     >
-      <Explanation {...props} />
+      <Explanation {...props} onOpenPlans={openPlans} />
     </Sheet>
   );
 }

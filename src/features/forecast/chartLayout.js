@@ -1,19 +1,15 @@
 import findLastIndex from 'lodash/findLastIndex';
 import range from 'lodash/range';
-import {
-  WEEKS_PER_SEASON,
-  getAgeAtWeek,
-  getSeasonWeek,
-} from '../../../functions/domain/calendar.js';
+import { getAgeAtWeek, getSeasonWeek } from '../../../functions/domain/calendar.js';
 import { PROJECTION_WEEKS, getProjectedPops } from '../../../functions/domain/forecast/index.js';
 import { getSkillCap } from '../../../functions/domain/skills.js';
 
 export const CHART_HEIGHT = 184;
 const PADDING = { top: 12, right: 10, bottom: 30, left: 26 };
-const MAX_PAST_WEEKS = 2 * WEEKS_PER_SEASON;
+const MAX_PAST_WEEKS = 20;
 const MIN_LEVEL_SPAN = 4;
 const MAX_GRID_STEP_COUNT = 5;
-const MIN_LABEL_DISTANCE = 50;
+const MIN_LABEL_DISTANCE = 46;
 
 /** The recent rows since the last buy-back as `{weeks, level}`, where `weeks` is 0 now and negative before. */
 function getPastPoints(history, skill) {

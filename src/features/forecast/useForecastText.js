@@ -16,6 +16,11 @@ export function useForecastText() {
     return format(getTrainingDate(club, weeks));
   }
 
+  /** "Passing 18" */
+  function formatLevel({ skill, level }) {
+    return t('forecast.level', { skill: t(`skills.names.${skill}`), level });
+  }
+
   /** "Passing 10 → 11" */
   function formatStep({ skill, level }, nextLevel = level + 1) {
     return t('forecast.step', { skill: t(`skills.names.${skill}`), level, nextLevel });
@@ -42,6 +47,7 @@ export function useForecastText() {
       );
     }
     if (weeksUntilPop > PROJECTION_WEEKS) return t('forecast.reasons.distant');
+    if (status === 'due' && skillForecast.latestWeeks === 1) return formatTrainingDate(1);
     return t('forecast.timing', {
       date: formatTrainingDate(weeksUntilPop),
       range: formatRange(skillForecast),
@@ -72,6 +78,7 @@ export function useForecastText() {
 
   return {
     formatTrainingDate,
+    formatLevel,
     formatStep,
     formatRange,
     formatTiming,

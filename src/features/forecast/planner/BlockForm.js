@@ -1,3 +1,4 @@
+import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { REQUIRED_POSITIONS, TALENT_SKILLS } from '../../../../functions/domain/forecast/index.js';
@@ -25,7 +26,7 @@ export function suggestBlock(skill, skills) {
 }
 
 /** Edits one block of a plan. Without `onRemove` it is a new block. */
-export function BlockForm({ initialBlock, skills, onApply, onRemove }) {
+export function BlockForm({ initialBlock, skills, onApply, onMoveEarlier, onRemove }) {
   const { t } = useTranslation();
   const [block, setBlock] = useState(initialBlock);
   const { skill, trainingKind } = block;
@@ -84,6 +85,14 @@ export function BlockForm({ initialBlock, skills, onApply, onRemove }) {
         onPress={() => onApply(block)}
         testID="apply-block"
       />
+      {onMoveEarlier && (
+        <Button
+          variant="secondary"
+          icon={ArrowUp}
+          label={t('forecast.planner.blocks.moveEarlier')}
+          onPress={() => onMoveEarlier(block)}
+        />
+      )}
       {onRemove && (
         <Button variant="danger" label={t('forecast.planner.blocks.remove')} onPress={onRemove} />
       )}

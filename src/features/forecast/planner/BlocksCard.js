@@ -1,23 +1,12 @@
-import ArrowUp from 'lucide-react-native/icons/arrow-up';
 import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+
 import { PLANNER_WEEKS, TALENT_SKILLS } from '../../../../functions/domain/forecast/index.js';
 import { LIMITS } from '../../../../functions/domain/limits.js';
 import { MAX_LEVEL } from '../../../../functions/domain/skills.js';
-import {
-  Badge,
-  Button,
-  Card,
-  DividedList,
-  IconButton,
-  ListRow,
-  Row,
-  Sheet,
-  Text,
-} from '../../../components';
+import { Badge, Button, Card, DividedList, ListRow, Sheet, Text } from '../../../components';
 import { useForecastText } from '../useForecastText';
 import { BlockForm, suggestBlock } from './BlockForm';
 
@@ -30,34 +19,6 @@ function describeSpan(t, { trainingKind }, { startWeeks, endWeeks }) {
   return t(
     endWeeks === null ? 'forecast.planner.blocks.spanOpen' : 'forecast.planner.blocks.span',
     values,
-  );
-}
-
-function BlockRow({ block, span, index, onPress, onMoveUp }) {
-  const { t } = useTranslation();
-  const title = t('forecast.planner.blocks.until', {
-    skill: t(`skills.names.${block.skill}`),
-    level: block.untilLevel ?? MAX_LEVEL,
-  });
-  return (
-    <Row gap="xxs">
-      <ListRow
-        leading={<Badge label={index + 1} />}
-        title={title}
-        subtitle={describeSpan(t, block, span)}
-        onPress={onPress}
-        style={styles.row}
-        testID={`planner-block-${index}`}
-      />
-      {index > 0 && (
-        <IconButton
-          icon={ArrowUp}
-          tone="secondary"
-          label={t('forecast.planner.blocks.moveUp', { block: title })}
-          onPress={onMoveUp}
-        />
-      )}
-    </Row>
   );
 }
 
@@ -86,26 +47,31 @@ export function BlocksCard({ blocks, simulation, trainingPlan, onChange }) {
     setEditedIndex(null);
   }
 
-  function moveBlockUp(index) {
+  function moveEditedBlockEarlier(block) {
+    const previousIndex = editedIndex - 1;
     onChange([
-      ...blocks.slice(0, index - 1),
-      blocks[index],
-      blocks[index - 1],
-      ...blocks.slice(index + 1),
+      ...blocks.slice(0, previousIndex),
+      block,
+      blocks[previousIndex],
+      ...blocks.slice(editedIndex + 1),
     ]);
+    setEditedIndex(null);
   }
 
   return (
     <Card title={t('forecast.planner.blocks.title')}>
       <DividedList>
         {blocks.map((block, index) => (
-          <BlockRow
+          <ListRow
             key={index}
-            block={block}
-            span={simulation.blockSpans[index]}
-            index={index}
+            leading={<Badge label={index + 1} />}
+            title={t('forecast.planner.blocks.until', {
+              skill: t(`skills.names.${block.skill}`),
+              level: block.untilLevel ?? MAX_LEVEL,
+            })}
+            subtitle={describeSpan(t, block, simulation.blockSpans[index])}
             onPress={() => setEditedIndex(index)}
-            onMoveUp={() => moveBlockUp(index)}
+            testID={`planner-block-${index}`}
           />
         ))}
         <ListRow
@@ -143,6 +109,7 @@ export function BlocksCard({ blocks, simulation, trainingPlan, onChange }) {
             initialBlock={editedBlock ?? suggestBlock(suggestSkill(blocks, trainingPlan), skills)}
             skills={skills}
             onApply={replaceEditedBlock}
+            onMoveEarlier={editedBlock && editedIndex > 0 ? moveEditedBlockEarlier : undefined}
             onRemove={editedBlock && (() => replaceEditedBlock())}
           />
         </Sheet>
@@ -150,5 +117,3 @@ export function BlocksCard({ blocks, simulation, trainingPlan, onChange }) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({ row: { flex: 1 } });

@@ -25,7 +25,7 @@ function LevelRow({ label, getLevel, getTone }) {
     ', ',
   );
   return (
-    <Column accessible role="img" aria-label={`${label}: ${summary}`} gap="xxs">
+    <Column accessible role="img" aria-label={`${label}: ${summary}`} gap="xs">
       <Text variant="small" tone="secondary">
         {label}
       </Text>
@@ -98,17 +98,17 @@ export function OutcomeCard({ playerName, simulations: { plan, current }, hasBlo
           </Text>
         </Column>
       </Row>
-      <Column gap="xs">
+      <Column>
         <CaptionRow getCaption={(skill) => t(`skills.short.${skill}`)} />
         <LevelRow label={t('forecast.now')} getLevel={(skill) => plan.startLevels[skill]} />
         <LevelRow
-          label={t('forecast.planner.blocks.current')}
+          label={t('forecast.planner.afterCurrent', { count: weeks })}
           getLevel={(skill) => current.levels[skill][weeks - 1]}
         />
         {hasBlocks && (
-          <>
+          <Column gap="xxs">
             <LevelRow
-              label={t('forecast.planner.thisPlan')}
+              label={t('forecast.planner.afterPlan', { count: weeks })}
               getLevel={(skill) => plan.levels[skill][weeks - 1]}
               getTone={getTone}
             />
@@ -118,7 +118,7 @@ export function OutcomeCard({ playerName, simulations: { plan, current }, hasBlo
               }
               getTone={getTone}
             />
-          </>
+          </Column>
         )}
       </Column>
       <SegmentedControl

@@ -30,10 +30,10 @@ function DiscardGuard({ isDirty }) {
   return (
     <ConfirmSheet
       isOpen={blockedAction !== null}
-      title={t('forecast.planner.discard.title')}
-      message={t('forecast.planner.discard.message')}
-      confirmLabel={t('forecast.planner.discard.confirm')}
-      cancelLabel={t('forecast.planner.discard.cancel')}
+      title={t('common.discard.title')}
+      message={t('common.discard.message')}
+      confirmLabel={t('common.discard.confirm')}
+      cancelLabel={t('common.discard.keep')}
       onConfirm={() => navigation.dispatch(blockedAction)}
       onClose={() => setBlockedAction(null)}
     />
