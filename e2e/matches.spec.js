@@ -1,9 +1,8 @@
 import { getGameTime } from '../dev/fakeGameServer/gameCalendar.js';
+import { goBack } from './support/account.js';
 import { expect, test } from './support/fixtures.js';
-import { createLeagueClub, openMatchesTab, parseResults } from './support/matches.js';
+import { createLeagueClub, LATE_SEASON, openMatchesTab, parseResults } from './support/matches.js';
 
-/** The season's last Tuesday, when the club has exactly one fixture left. */
-const LATE_SEASON = { startDay: { seasonWeek: 13, day: 3 } };
 /** In January, when neither Europe nor the US has summer time. */
 const FUTURE_WINTER_THURSDAY = '2099-01-15';
 
@@ -52,7 +51,7 @@ test("a premium user goes from the Dashboard to the opponent's analysis and adds
   );
   await expect(page.getByTestId('opponent-form')).toContainText(t('matches.walkover'));
   await page.getByRole('button', { name: t('matches.opponent.addTask') }).click();
-  await page.getByRole('button', { name: t('common.back') }).click();
+  await goBack(page, t);
 
   await expect(page.getByTestId('home-screen')).toContainText(
     t('matches.opponent.taskTitle', { opponent: opponentName }),

@@ -1,14 +1,11 @@
+import { DAY_MS } from '../../functions/domain/calendar.js';
+import { goBack } from '../support/account.js';
 import { expect, test } from '../support/fixtures.js';
-import { createLeagueClub, openMatchesTab, parseResults } from '../support/matches.js';
+import { createLeagueClub, LATE_SEASON, openMatchesTab, parseResults } from '../support/matches.js';
 
 const FULL_LENGTH = { isFullLength: true };
 
 const openSection = (page, name) => page.getByRole('tab', { name }).click();
-const goBack = (page, t) =>
-  page
-    .getByRole('button', { name: t('common.back') })
-    .last()
-    .click();
 const openOpponent = (page, t) =>
   page
     .getByTestId('matches-screen')
@@ -129,4 +126,30 @@ test('matches of a newcomer', async ({ page, app, capture }) => {
   await capture('matches-empty');
   await page.getByTestId('open-season-summary').click();
   await capture('season-summary-empty');
+});
+
+test('an opponent with only a walkover, and the end of a season', async ({
+  page,
+  app,
+  t,
+  capture,
+}) => {
+  const { club, league } = await createLeagueClub(app, { ...LATE_SEASON, isPremium: true });
+  const { matchId, opponentId } = await league.getNextMatch();
+  await league.setOpponentResults(opponentId, parseResults(['walkover']));
+  await openMatchesTab(app, club);
+  await openOpponent(page, t);
+  await expect(page.getByTestId('opponent-form')).toBeVisible();
+  await capture('opponent-no-ratings');
+  await goBack(page, t);
+
+  await league.reschedule(matchId, club.now - DAY_MS);
+  await app.openTab('Home');
+  await page.getByTestId('refresh').click();
+  await expect(page.getByTestId('next-match-card')).toContainText(t('matches.next.emptyTitle'));
+  await page.getByTestId('next-match-card').scrollIntoViewIfNeeded();
+  await capture('matches-dashboard-card-empty');
+  await app.openTab('Matches');
+  await openSection(page, t('matches.list.sections.fixtures'));
+  await capture('matches-no-fixtures');
 });

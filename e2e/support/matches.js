@@ -1,6 +1,9 @@
 import { GAME_URL } from '../../dev/addresses.js';
 import { createLeagueControl } from '../../dev/fakeGameServer/league/controlClient.js';
 
+/** Club options for the season's last Tuesday, when the club has exactly one fixture left. */
+export const LATE_SEASON = { startDay: { seasonWeek: 13, day: 3 } };
+
 /** Results for `setResults` from scores such as '2-1', or 'walkover'. */
 export function parseResults(scores) {
   return scores.map((score) => {

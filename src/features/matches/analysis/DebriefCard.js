@@ -1,7 +1,7 @@
 import CircleDot from 'lucide-react-native/icons/circle-dot';
 import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Cross from 'lucide-react-native/icons/cross';
-import Frame from 'lucide-react-native/icons/frame';
 import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import Scale from 'lucide-react-native/icons/scale';
 import Shield from 'lucide-react-native/icons/shield';
@@ -17,6 +17,7 @@ import { spacing } from '../../../theme';
 import { LockedCard } from '../../premium/LockedCard';
 import { OPPONENT_TONE, OUR_TONE } from '../matchText';
 import { usePremiumQuery } from '../usePremiumQuery';
+import { GoalFrame } from './footballIcons';
 
 const FACTOR_ICONS = {
   finishing: Target,
@@ -28,8 +29,8 @@ const FACTOR_ICONS = {
   redCard: RectangleVertical,
   injury: Cross,
   penaltyGoal: CircleDot,
-  penaltyMiss: CircleSlash,
-  woodwork: Frame,
+  penaltyMiss: CircleX,
+  woodwork: GoalFrame,
 };
 
 function Debrief({ verdict, factors }) {

@@ -1,5 +1,4 @@
 import sortBy from 'lodash/sortBy';
-import Volleyball from 'lucide-react-native/icons/volleyball';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getPitchCoordinates } from '../../../../functions/domain/matches/pitchLayout.js';
@@ -14,13 +13,12 @@ import { colors, radii, spacing } from '../../../theme';
 import { POSITION_TONES } from '../../squad/PositionBadge';
 import { formatContributions, formatPlayerName, joinDetails } from '../matchText';
 import { PlayerRatingRow } from '../PlayerRatingRow';
-
-const PITCH_ASPECT_RATIO = 0.78;
+import { Football } from './footballIcons';
 
 function GoalBadge({ goalCount }) {
   return (
     <Row gap="xxs" style={styles.goalBadge}>
-      <Icon icon={Volleyball} tone="onAccent" size="iconSmall" />
+      <Icon icon={Football} tone="onAccent" size="iconSmall" />
       {goalCount > 1 && (
         <Text
           variant="smallStrong"
@@ -68,7 +66,7 @@ export function Lineup({ team, tone }) {
         </Text>
         <Pill label={getShape(team)} tone={tone} />
       </Row>
-      <Pitch aspectRatio={PITCH_ASPECT_RATIO}>
+      <Pitch>
         {starters.map((player, index) => (
           <StarterMarker key={index} player={player} coordinates={coordinates[index]} />
         ))}

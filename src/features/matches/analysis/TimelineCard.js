@@ -1,25 +1,24 @@
 import ArrowLeftRight from 'lucide-react-native/icons/arrow-left-right';
-import CircleSlash from 'lucide-react-native/icons/circle-slash';
+import CircleX from 'lucide-react-native/icons/circle-x';
 import Cross from 'lucide-react-native/icons/cross';
-import Frame from 'lucide-react-native/icons/frame';
 import RectangleVertical from 'lucide-react-native/icons/rectangle-vertical';
 import Scale from 'lucide-react-native/icons/scale';
-import Volleyball from 'lucide-react-native/icons/volleyball';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { buildTimeline } from '../../../../functions/domain/matches/timeline.js';
 import { Card, Column, Divider, EmptyState, Icon, Pill, Row, Text } from '../../../components';
 import { formatPlayerName } from '../matchText';
+import { Football, GoalFrame } from './footballIcons';
 
 const EVENT_ICONS = {
-  goal: { icon: Volleyball, tone: 'text' },
-  penaltyGoal: { icon: Volleyball, tone: 'text' },
-  penaltyMiss: { icon: CircleSlash, tone: 'negative' },
+  goal: { icon: Football, tone: 'text' },
+  penaltyGoal: { icon: Football, tone: 'text' },
+  penaltyMiss: { icon: CircleX, tone: 'negative' },
   yellowCard: { icon: RectangleVertical, tone: 'warning', isFilled: true },
   redCard: { icon: RectangleVertical, tone: 'negative', isFilled: true },
   injury: { icon: Cross, tone: 'warning' },
   severeInjury: { icon: Cross, tone: 'negative' },
-  woodwork: { icon: Frame, tone: 'secondary' },
+  woodwork: { icon: GoalFrame, tone: 'secondary' },
   substitution: { icon: ArrowLeftRight, tone: 'positive' },
 };
 

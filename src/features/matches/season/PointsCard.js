@@ -31,6 +31,8 @@ function PointsChart({ summary: { points, pointsByRound } }) {
             key={`${totals}-${width}`}
             data={[{ value: 0, hideDataPoint: true }, ...totals.map((value) => ({ value }))]}
             areaChart
+            showFractionalValues={false}
+            roundToDigits={0}
             disableScroll
             height={PLOT_HEIGHT}
             width={plotWidth}

@@ -80,7 +80,6 @@ export function SeasonSummary({ matches, season, isCheckingWalkovers }) {
     <>
       <PointsCard summary={summary} />
       <ChipGroup
-        wrap
         label={t('matches.summary.filterLabel')}
         options={options}
         value={filter}
