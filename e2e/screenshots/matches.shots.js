@@ -4,6 +4,8 @@ import { expect, test } from '../support/fixtures.js';
 import { createLeagueClub, LATE_SEASON, openMatchesTab, parseResults } from '../support/matches.js';
 
 const FULL_LENGTH = { isFullLength: true };
+/** On any Tuesday the club has a next match, which is not true of a season's last evening. */
+const NEXT_TUESDAY = { startDay: { day: 3 } };
 
 const openSection = (page, name) => page.getByRole('tab', { name }).click();
 const openOpponent = (page, t) =>
@@ -14,7 +16,7 @@ const openOpponent = (page, t) =>
 const getRetryButton = (page, t) => page.getByRole('button', { name: t('common.retry') });
 
 test('matches of a premium manager', async ({ page, app, network, t, capture }) => {
-  const { club } = await createLeagueClub(app, { isPremium: true });
+  const { club } = await createLeagueClub(app, { ...NEXT_TUESDAY, isPremium: true });
   await app.signIn(club);
   await page.getByTestId('next-match-card').scrollIntoViewIfNeeded();
   await capture('matches-dashboard-card');
@@ -47,7 +49,7 @@ test('matches of a premium manager', async ({ page, app, network, t, capture }) 
 });
 
 test('match analysis', async ({ page, app, network, t, capture }) => {
-  const { club, league } = await createLeagueClub(app, { isPremium: true });
+  const { club, league } = await createLeagueClub(app, { ...NEXT_TUESDAY, isPremium: true });
   const { matchIds } = await league.setResults(parseResults(['0-0', '1-2', 'walkover', '3-1']));
   const [drawId, lossId, walkoverId, winId] = matchIds;
   await league.setOpponentResults((await league.getNextMatch()).opponentId, []);
@@ -105,7 +107,7 @@ test('match analysis', async ({ page, app, network, t, capture }) => {
 });
 
 test('matches of a free manager', async ({ page, app, t, capture }) => {
-  const { club, league } = await createLeagueClub(app);
+  const { club, league } = await createLeagueClub(app, NEXT_TUESDAY);
   const { matchIds } = await league.setResults(parseResults(['2-2']));
   await openMatchesTab(app, club);
 
