@@ -31,6 +31,11 @@ export function createScoutDriver(page, t) {
       await slider.click({ position: { x: width * fraction, y: height / 2 } });
     },
 
+    async sortBy(sortOrder) {
+      await screen.getByTestId('open-sort').click();
+      await page.getByRole('radio', { name: t(`market.sort.orders.${sortOrder}`) }).click();
+    },
+
     async applyFilters() {
       await page.getByTestId('apply-filters').click();
       await expect(filterSheet).toBeHidden();

@@ -101,6 +101,15 @@ describe('searchMarket', () => {
     assert.deepEqual({ isAvailable, listings }, { isAvailable: false, listings: [] });
   });
 
+  test('a 401 from the unverified trainer request does not end the session in the app', async () => {
+    const user = await backend.signIn({ template: 'newcomer' });
+    await backend.control.injectFailure(user.teamId, {
+      kind: 'sessionExpiry',
+      path: '/transfer/trainer',
+    });
+    assert.equal((await search(user, { kind: 'trainers' })).isAvailable, false);
+  });
+
   test('rejects a minimum above its maximum', () =>
     assertErrorCode(search(euroUser, { criteria: { minAge: 25, maxAge: 20 } }), 'invalid_request'));
 });

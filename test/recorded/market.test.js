@@ -29,6 +29,12 @@ test('a malformed entry does not drop the others', () => {
   assert.equal(parseTransferEntries([{ player: null }, ...entries], 1).length, entries.length);
 });
 
+test('a list of malformed entries alone is an error and not an empty market', () => {
+  assert.throws(() => parseTransferEntries([{ player: null }], 1), {
+    code: 'game_response_invalid',
+  });
+});
+
 test('a search finds the recorded forward by his skills', () => {
   const criteria = { position: 'ATT', minSkills: { striker: 11 } };
   assert.deepEqual(filterListings([unbidListing, bidListing], criteria, { now: 0 }), [bidListing]);

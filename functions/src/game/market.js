@@ -9,7 +9,14 @@ import {
 
 /** At 200 entries a page, the market is read up to 30,000 listings. */
 const MAX_PAGE_COUNT = 150;
-const REJECTION_CODES = ['not_found', 'plus_required', 'game_response_invalid'];
+// The game's answer to an unknown path is not known, so every failure of it counts as a rejection.
+const REJECTION_CODES = [
+  'not_found',
+  'plus_required',
+  'game_session_expired',
+  'game_unavailable',
+  'game_response_invalid',
+];
 
 /** Fetches the open player listings. `rate` converts the session's currency to the base currency. */
 export async function fetchPlayerListings(game, rate) {
@@ -23,15 +30,11 @@ export async function fetchPlayerListings(game, rate) {
  * Fetches the open trainer listings, or returns null if the game rejects the request.
  * UNVERIFIED: the path and the response shape are assumed by analogy with the player market.
  */
-export async function fetchTrainerListings(game, rate) {
-  const entries = await catchErrorCodes(
-    game.getAllPages('/transfer/trainer', 'transfers'),
-    REJECTION_CODES,
-  );
-  if (!entries) return null;
-  const listings = parseTrainerEntries(entries, rate);
-  const isShapeUnknown = entries.length > 0 && listings.length === 0;
-  return isShapeUnknown ? null : listings;
+export function fetchTrainerListings(game, rate) {
+  const request = game
+    .getAllPages('/transfer/trainer', 'transfers')
+    .then((entries) => parseTrainerEntries(entries, rate));
+  return catchErrorCodes(request, REJECTION_CODES);
 }
 
 /**

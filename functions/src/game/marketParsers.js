@@ -28,9 +28,10 @@ const auctionShape = {
   price: priceSchema,
 };
 
-const entriesSchema = createLenientListSchema(
-  z.object({ player: z.object({ id: z.int(), info: listedInfoSchema }), ...auctionShape }),
-);
+const playerEntrySchema = z.object({
+  player: z.object({ id: z.int(), info: listedInfoSchema }),
+  ...auctionShape,
+});
 
 const playerSchema = z.object({
   id: z.int(),
@@ -45,6 +46,15 @@ const transfersSchema = z.object({
     z.object({ date: z.object({ timestamp: z.number() }), price: moneySchema }),
   ),
 });
+
+/** Skips malformed and ended entries. If all are malformed, the shape has changed: that is an error. */
+function parseOpenEntries(entrySchema, entries) {
+  const schema = createLenientListSchema(entrySchema).refine(
+    (parsedEntries) => parsedEntries.length > 0 || entries.length === 0,
+    `All ${entries.length} entries are malformed.`,
+  );
+  return parseResponse(schema, entries).filter(({ ended }) => !ended);
+}
 
 /** `{askingPrice, currentBid}` in the base currency. A bid of 0 is no bid. */
 function toPrices({ listed, bid }, rate) {
@@ -63,8 +73,8 @@ function toPlayer({ id, info }, rate) {
 
 /** Parses the entries of `GET /transfer` to open listings. `rate` converts to the base currency. */
 export function parseTransferEntries(entries, rate) {
-  return parseResponse(entriesSchema, entries)
-    .filter(({ ended, player }) => !ended && player.info.skills !== null)
+  return parseOpenEntries(playerEntrySchema, entries)
+    .filter(({ player }) => player.info.skills !== null)
     .map(({ player, deadline, price }) => ({
       player: toPlayer(player, rate),
       sellerId: player.info.teamId,
@@ -76,16 +86,12 @@ export function parseTransferEntries(entries, rate) {
 
 /** Parses the entries of the trainer market, whose shape is assumed, to open listings. */
 export function parseTrainerEntries(entries, rate) {
-  const schema = createLenientListSchema(
-    z.object({ trainer: createTrainerSchema(rate), ...auctionShape }),
-  );
-  return parseResponse(schema, entries)
-    .filter(({ ended }) => !ended)
-    .map(({ trainer, deadline, price }) => ({
-      trainer,
-      ...toPrices(price, rate),
-      deadline: deadline.date,
-    }));
+  const entrySchema = z.object({ trainer: createTrainerSchema(rate), ...auctionShape });
+  return parseOpenEntries(entrySchema, entries).map(({ trainer, deadline, price }) => ({
+    trainer,
+    ...toPrices(price, rate),
+    deadline: deadline.date,
+  }));
 }
 
 /**

@@ -22,6 +22,7 @@ import { ListingPrice } from './ListingPrice';
 import { openListing } from './openListing';
 import { useScout } from './scoutStore';
 import { useFirstSearchPage } from './useMarketSearch';
+import { useRefetchWhenStale } from './useRefetchWhenStale';
 
 const LISTING_COUNT = 3;
 
@@ -30,11 +31,9 @@ function NextListings({ criteria }) {
   const navigation = useNavigation();
   const { formatNumber } = useFormat();
   const now = useNow();
-  const { data, error, refetch } = useFirstSearchPage({
-    kind: 'players',
-    criteria,
-    sortOrder: 'deadline',
-  });
+  const query = useFirstSearchPage({ kind: 'players', criteria, sortOrder: 'deadline' });
+  const { data, error, refetch } = query;
+  useRefetchWhenStale(query);
 
   if (!data)
     return error ? (

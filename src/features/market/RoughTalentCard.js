@@ -24,9 +24,9 @@ export function RoughTalentCard({ player }) {
           {formatNumber(talent, 1)}
         </Text>
         <Column flex gap="xxs">
-          <Text variant="bodyStrong">{t(`talent.grades.${getTalentGrade(talent)}`)}</Text>
+          <Text variant="bodyStrong">{t('talent.unit')}</Text>
           <Text variant="caption" tone="secondary">
-            {t('talent.unit')}
+            {t(`talent.grades.${getTalentGrade(talent)}`)}
           </Text>
         </Column>
       </Row>

@@ -6,6 +6,7 @@ import { getListedPerson } from '../../../functions/domain/market/listing.js';
 import { useUserScope } from '../../hooks/useUserScope';
 import { getPersistenceOptions } from '../../lib/queryClient';
 import { useIsPremium } from '../club/useClub';
+import { useRefetchWhenStale } from './useRefetchWhenStale';
 
 // The search that finds the shared copy expired waits while the backend reads the whole market.
 const SEARCH_TIMEOUT_MS = MINUTE_MS;
@@ -43,7 +44,8 @@ export function useFirstSearchPage(request) {
  */
 export function useMarketSearch(request) {
   const { queryKey, fetchPage } = useSearchRequest(request);
-  const { data: result, dataUpdatedAt, error, refetch } = useFirstSearchPage(request);
+  const firstPage = useFirstSearchPage(request);
+  const { data: result, dataUpdatedAt, error, refetch } = firstPage;
   const laterPages = useInfiniteQuery({
     queryKey: [...queryKey, { firstPageAt: dataUpdatedAt }],
     queryFn: ({ pageParam }) => fetchPage(pageParam),
@@ -51,6 +53,8 @@ export function useMarketSearch(request) {
     getNextPageParam: (page) => page.nextCursor,
     enabled: false,
   });
+  // An automatic update would shorten the list under a user who has scrolled into later pages.
+  useRefetchWhenStale(firstPage, { isPaused: laterPages.data !== undefined });
   const hasMore = laterPages.data ? laterPages.hasNextPage : Boolean(result?.nextCursor);
 
   // A bid between two pages can move a listing from the first into the second.
