@@ -1,14 +1,11 @@
 import times from 'lodash/times.js';
 import { SCENARIO_JUNIORS, SCENARIO_PLAYERS } from '../../dev/fakeGameServer/scenario.js';
 import { buildCommunityTable } from '../../functions/domain/forecast/index.js';
+import { goBack } from '../support/account.js';
 import { expect, test } from '../support/fixtures.js';
 import { openPlayer } from '../support/squad.js';
 
 const FULL_LENGTH = { isFullLength: true };
-
-function goBack(page, t) {
-  return page.getByRole('button', { name: t('common.back') }).click();
-}
 
 async function openJunior(page, name) {
   const squadScreen = page.getByTestId('squad-screen');
@@ -82,7 +79,7 @@ test('suggestions and talent', async ({ page, app, t, capture }) => {
   await capture('training-suggestions');
 
   const seniorNames = {
-    'talent-senior': SCENARIO_PLAYERS.promotedJunior,
+    'talent-senior': SCENARIO_PLAYERS.steadyPasser,
     'talent-senior-insufficient': SCENARIO_PLAYERS.recentSigning,
   };
   for (const [captureName, playerName] of Object.entries(seniorNames)) {

@@ -27,7 +27,7 @@ function JuniorDetail({ junior, navigation }) {
     <>
       <JuniorHeading junior={junior} />
       {estimate?.graduation && <GraduationCard junior={junior} graduation={estimate.graduation} />}
-      {history.length > 0 && (
+      {history.length > 1 && (
         <JuniorLevelsCard history={history} estimate={estimate} isFormer={junior.isFormer} />
       )}
       {estimate ? <JuniorTalentCard estimate={estimate} /> : <LockedCard feature="talent" />}

@@ -6,5 +6,5 @@ export {
 } from './calculator.js';
 export { fitJuniorLevels, getFittedLevel } from './juniorFit.js';
 export { estimateJuniorTalent } from './juniorTalent.js';
-export { MIN_OBSERVED_WEEKS, USUAL_TALENT_RANGE } from './scale.js';
+export { getTalentGrade, MIN_OBSERVED_WEEKS, TALENT_GRADES, USUAL_TALENT_RANGE } from './scale.js';
 export { estimateSeniorTalent } from './seniorTalent.js';

@@ -7,7 +7,7 @@ export const MIN_OBSERVED_WEEKS = 3;
 /** Standard errors on each side of an estimate that enclose 80% of a normal distribution. */
 export const RANGE_Z_SCORE = 1.28;
 
-/** The span that players are known to cover. It is the axis of the talent gauge. */
+/** The span that players are known to cover. */
 export const USUAL_TALENT_RANGE = { best: 3, worst: 7.5 };
 
 const GRADE_UPPER_BOUNDS = [
@@ -18,7 +18,9 @@ const GRADE_UPPER_BOUNDS = [
   { grade: 'slow', upperBound: Infinity },
 ];
 
-/** @returns {'exceptional' | 'good' | 'average' | 'modest' | 'slow'} */
+/** The words for a talent, best first. */
+export const TALENT_GRADES = GRADE_UPPER_BOUNDS.map(({ grade }) => grade);
+
 export function getTalentGrade(talent) {
   return GRADE_UPPER_BOUNDS.find(({ upperBound }) => talent < upperBound).grade;
 }

@@ -3,35 +3,11 @@ import Hourglass from 'lucide-react-native/icons/hourglass';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Badge, Card, Column, DividedList, EmptyState, ListRow, Pill } from '../../components';
+import { Badge, Card, DividedList, EmptyState } from '../../components';
 import { spacing } from '../../theme';
 import { useGetPlayerPosition } from '../playerSettings/usePlayerPosition';
 import { PositionBadge } from '../squad/PositionBadge';
-import { getChangeTone, useChangeText } from './useChangeText';
-
-function ChangeRow({ name, changes, weekCount, ...props }) {
-  const { formatChange, formatStep } = useChangeText();
-  const pills = changes.map((change) => (
-    <Pill
-      key={change.skill ?? 'level'}
-      tone={getChangeTone(change.delta)}
-      label={formatChange(change)}
-    />
-  ));
-  return (
-    <ListRow
-      title={name}
-      subtitle={changes.map((change) => formatStep(change, weekCount)).join('\n')}
-      trailing={
-        <Column gap="xs" align="flex-end" style={styles.pills}>
-          {pills}
-        </Column>
-      }
-      style={styles.row}
-      {...props}
-    />
-  );
-}
+import { ChangeRow } from './ChangeRow';
 
 function EmptyGroup({ groupName, hasComparison }) {
   const { t } = useTranslation();
@@ -87,6 +63,4 @@ export function ChangeList({ report, groupName }) {
 
 const styles = StyleSheet.create({
   card: { paddingVertical: spacing.xs },
-  row: { paddingVertical: spacing.md },
-  pills: { maxWidth: '42%' },
 });

@@ -12,14 +12,9 @@ import { formatWeek, WeekPicker } from './WeekPicker';
 
 const GROUP_NAMES = ['seniors', 'juniors'];
 
-function WeekTotals({ report, isLatest }) {
+function WeekTotals({ report }) {
   const { t } = useTranslation();
   const { week, popCount, dropCount } = report;
-  const latestLabel = (
-    <Text variant="caption" tone="secondary">
-      {t('report.latestWeek')}
-    </Text>
-  );
   const dropPill = (
     <Pill tone="negative" icon={TrendingDown} label={t('report.drops', { count: dropCount })} />
   );
@@ -28,13 +23,9 @@ function WeekTotals({ report, isLatest }) {
       variant="highlighted"
       testID="report-totals"
       title={formatWeek(t, week)}
-      accessory={isLatest && latestLabel}
+      accessory={dropCount > 0 && dropPill}
     >
-      <PopHeadline
-        report={report}
-        label={t('report.pops', { count: popCount })}
-        trailing={dropCount > 0 && dropPill}
-      />
+      <PopHeadline report={report} label={t('report.pops', { count: popCount })} />
     </Card>
   );
 }
@@ -66,7 +57,7 @@ export function ReportSection({ week, onWeekChange }) {
   return (
     <>
       <WeekPicker weeks={weeks} value={report.week} onChange={onWeekChange} />
-      <WeekTotals report={report} isLatest={report.week === club.lastTrainingWeek} />
+      <WeekTotals report={report} />
       <SegmentedControl options={groupOptions} value={groupName} onChange={setGroupName} />
       <ChangeList report={report} groupName={groupName} />
       {groupName === 'juniors' && report.juniors.rows.length > 0 && (

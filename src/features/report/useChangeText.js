@@ -18,12 +18,10 @@ export function useChangeText() {
       : t('report.levelChange', { delta: signedDelta, count: Math.abs(delta) });
   }
 
-  /** "Passing 7 → 8", followed by "+2 over 3 weeks" when weeks were missed. */
-  function formatStep({ skill, delta, level }, weekCount) {
+  /** "Passing 7 → 8" or "Level 7 → 8". */
+  function formatStep({ skill, delta, level }) {
     const subject = skill ? t(`skills.names.${skill}`) : t('report.level');
-    const step = t('report.step', { subject, from: level - delta, to: level });
-    if (weekCount === 1) return step;
-    return `${step}\n${t('report.span', { delta: formatSigned(delta), count: weekCount })}`;
+    return t('report.step', { subject, from: level - delta, to: level });
   }
 
   return { formatChange, formatStep };

@@ -1,7 +1,10 @@
 import Calculator from 'lucide-react-native/icons/calculator';
 import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
-import { MINIMUM_COMMUNITY_SAMPLES } from '../../../functions/domain/forecast/index.js';
+import {
+  getJuniorMedian,
+  MINIMUM_COMMUNITY_SAMPLES,
+} from '../../../functions/domain/forecast/index.js';
 import {
   calculateJuniorOutlook,
   estimateJuniorTalent,
@@ -72,7 +75,7 @@ function CommunityOutlook({ junior, query }) {
 
 function OwnOutlook({ junior, estimate, communityTable }) {
   const { t } = useTranslation();
-  const { sampleSize } = calculateJuniorOutlook(junior, communityTable);
+  const { sampleSize } = getJuniorMedian(communityTable);
   return (
     <>
       <GraduationCard junior={junior} graduation={estimate.graduation} />

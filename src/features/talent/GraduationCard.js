@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
-import { MAX_LEVEL } from '../../../functions/domain/skills.js';
 import { getGraduationAge } from '../../../functions/domain/talent/index.js';
-import { Card, Column, ProgressRing, Row, Text } from '../../components';
+import { Card, Column, Pill, Row, Text } from '../../components';
 import { useClub } from '../club/useClub';
 
 /** The projected `graduation` of a `junior` `{age, weeksLeft}`. */
@@ -9,30 +8,27 @@ export function GraduationCard({ junior, graduation }) {
   const { t } = useTranslation();
   const age = getGraduationAge(junior, useClub());
   const { level, lowLevel, highLevel } = graduation;
-  const levelText = t('talent.graduation.level', { level });
+  const rangePill = (
+    <Pill label={t('talent.graduation.range', { low: lowLevel, high: highLevel })} />
+  );
   return (
-    <Card variant="highlighted" testID="graduation-card">
-      <Row gap="lg">
-        <ProgressRing progress={level / MAX_LEVEL} label={levelText}>
-          <Text variant="figureLarge" maxFontSizeMultiplier={1}>
-            {level}
-          </Text>
-        </ProgressRing>
+    <Card
+      variant="highlighted"
+      testID="graduation-card"
+      title={t('talent.graduation.title')}
+      accessory={lowLevel < highLevel && rangePill}
+    >
+      <Row gap="md">
+        <Text variant="figureHero">{level}</Text>
         <Column flex gap="xxs">
-          <Text role="heading" variant="label" tone="accent">
-            {t('talent.graduation.title')}
+          <Text variant="heading">
+            {t('talent.graduation.level', { name: t(`skills.levels.${level}`) })}
           </Text>
-          <Text variant="figureLarge">{levelText}</Text>
-          <Text variant="caption">
+          <Text variant="caption" tone="secondary">
             {junior.weeksLeft > 0
               ? t('talent.graduation.when', { count: junior.weeksLeft, age })
               : t('talent.graduation.now', { age })}
           </Text>
-          {lowLevel < highLevel && (
-            <Text variant="caption" tone="secondary">
-              {t('talent.graduation.range', { low: lowLevel, high: highLevel })}
-            </Text>
-          )}
         </Column>
       </Row>
     </Card>

@@ -3,7 +3,7 @@ import range from 'lodash/range';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Polygon, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Line, Polygon, Polyline, Text as SvgText } from 'react-native-svg';
 import { MAX_LEVEL } from '../../../functions/domain/skills.js';
 import { getFittedLevel } from '../../../functions/domain/talent/index.js';
 import { colors, getTint, typography } from '../../theme';
@@ -29,8 +29,7 @@ function createScale({ width, firstWeek, lastWeek, levels }) {
   const plotHeight = HEIGHT - MARGINS.top - MARGINS.bottom;
   return {
     gridLevels: range(lowestLevel, highestLevel + 1, gridStep),
-    getX: (week) =>
-      MARGINS.left + (plotWidth * (week - firstWeek)) / Math.max(1, lastWeek - firstWeek),
+    getX: (week) => MARGINS.left + (plotWidth * (week - firstWeek)) / (lastWeek - firstWeek),
     getY: (level) =>
       MARGINS.top + plotHeight * clamp((highestLevel - level) / (highestLevel - lowestLevel), 0, 1),
   };
@@ -142,8 +141,9 @@ export function JuniorChart({ history, line, graduation, isFormer, summary }) {
     lastWeek: futureGraduation?.week ?? currentWeek,
     levels,
   });
+  const points = history.map(({ week, level }) => [scale.getX(week), scale.getY(level)]);
   const labels = [
-    firstWeek < currentWeek && {
+    {
       week: firstWeek,
       text: t('talent.chart.firstWeek', { weeks: currentWeek - firstWeek }),
     },
@@ -166,17 +166,19 @@ export function JuniorChart({ history, line, graduation, isFormer, summary }) {
         <Svg width={width} height={HEIGHT}>
           <Grid scale={scale} width={width} />
           <WeekLabels labels={labels} scale={scale} />
+          {!line && (
+            <Polyline
+              points={points.join(' ')}
+              fill="none"
+              stroke={colors.fieldBorder}
+              strokeWidth={2}
+            />
+          )}
           {line && (
             <Trend scale={scale} history={history} line={line} graduation={futureGraduation} />
           )}
-          {history.map(({ week, level }) => (
-            <Circle
-              key={week}
-              cx={scale.getX(week)}
-              cy={scale.getY(level)}
-              r={DOT_RADIUS}
-              fill={colors.text}
-            />
+          {points.map(([x, y]) => (
+            <Circle key={x} cx={x} cy={y} r={DOT_RADIUS} fill={colors.text} />
           ))}
         </Svg>
       )}

@@ -15,7 +15,7 @@ function LegendItem({ label, swatchStyle }) {
   );
 }
 
-/** The chart of a junior's non-empty `history`. Without an `estimate` it has no trend. */
+/** The chart of a junior's `history` of two or more weeks. Without an `estimate` it has no trend. */
 export function JuniorLevelsCard({ history, estimate, isFormer }) {
   const { t } = useTranslation();
   const { line, graduation } = estimate ?? {};

@@ -57,7 +57,7 @@ export function TalentEstimateCard({ estimate, unit, source }) {
           </Text>
         </Column>
       </Row>
-      <TalentGauge estimate={estimate} tone={tone} label={t('talent.gauge.summary', values)} />
+      <TalentGauge estimate={estimate} tone={tone} label={t('talent.gaugeSummary', values)} />
       <Text variant="caption" tone="secondary">
         {source}
       </Text>

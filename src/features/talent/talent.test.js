@@ -70,7 +70,9 @@ describe('junior detail', () => {
 
   test('leads with the level at graduation', async () => {
     await renderJunior(steadyJunior);
-    expect(screen.getByTestId('graduation-card')).toHaveTextContent(/Level 10In 8 weeks, aged 17/);
+    expect(screen.getByTestId('graduation-card')).toHaveTextContent(
+      /10Rated “excellent”In 8 weeks, aged 17/,
+    );
   });
 
   test('draws the levels and the trend, with a summary', async () => {
@@ -136,7 +138,7 @@ describe('talent calculator', () => {
   test('gives a free user the talent, the graduation level and the sample size', async () => {
     await renderCalculator(createCommunityHandler(20));
     await enterJunior();
-    expect(screen.getByTestId('graduation-card')).toHaveTextContent(/Level 10/);
+    expect(screen.getByTestId('graduation-card')).toHaveTextContent(/10Rated “excellent”/);
     expect(screen.getByTestId('talent-card')).toHaveTextContent(
       /Average5\.\d.*Community sample: 20 juniors/,
     );

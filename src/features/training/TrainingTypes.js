@@ -6,6 +6,8 @@ import { Card, Row, Text } from '../../components';
 import { spacing } from '../../theme';
 import { POSITION_TONES } from '../squad/PositionBadge';
 
+const MIN_TILE_WIDTH = 82;
+
 function RoleTile({ role, skill }) {
   const { t } = useTranslation();
   const skillName = skill ? t(`skills.names.${skill}`) : t('training.types.none');
@@ -44,6 +46,7 @@ const styles = StyleSheet.create({
   pair: { flexGrow: 1 },
   tile: {
     flexGrow: 1,
+    minWidth: MIN_TILE_WIDTH,
     alignItems: 'center',
     gap: 0,
     paddingHorizontal: spacing.xs,
