@@ -18,6 +18,20 @@ async function addTask({ page, t }, { title, isUrgent, dueDate }) {
   await expect(editor).toBeHidden();
 }
 
+/** The list recycles its rows, so their order in the document is not the order on screen. */
+function listTitlesFromTop(page) {
+  return page
+    .getByTestId('tasks-screen')
+    .getByTestId('task-title')
+    .evaluateAll((elements) =>
+      elements
+        .sort(
+          (first, second) => first.getBoundingClientRect().top - second.getBoundingClientRect().top,
+        )
+        .map((element) => element.textContent),
+    );
+}
+
 async function swipeLeft(page, locator) {
   const { x, y, width, height } = await locator.boundingBox();
   await page.mouse.move(x + width, y + height / 2);
@@ -36,10 +50,7 @@ test('acceptance 10: an urgent undated task is listed before a task due today', 
   await addTask({ page, t }, { title: 'Set the line-up', dueDate: endOfToday() });
   await addTask({ page, t }, { title: 'Bid for a keeper', isUrgent: true });
 
-  await expect(page.getByTestId('tasks-screen').getByTestId('task-title')).toHaveText([
-    'Bid for a keeper',
-    'Set the line-up',
-  ]);
+  await expect.poll(() => listTitlesFromTop(page)).toEqual(['Bid for a keeper', 'Set the line-up']);
 });
 
 test('a swipe deletes a task and undo restores it on the server', async ({
