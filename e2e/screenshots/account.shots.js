@@ -80,8 +80,9 @@ test('premium', async ({ page, app, network, t, capture }) => {
 test('player settings', async ({ page, app, network, t, capture }) => {
   await app.signInToNewClub();
   await openPlayer(page, SCENARIO_PLAYERS.steadyPasser);
-  await page.getByTestId('player-history').click();
-  await page.getByTestId('locked-history').click();
+  await page.getByTestId('follow-button').click();
+  await capture('premium-locked-sheet');
+  await page.getByTestId('locked-alerts').click();
   await capture('premium-for-feature');
   await goBack(page, t);
 

@@ -1,14 +1,14 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../functions/domain/limits.js';
-import { Banner, Button, Sheet, TextField } from '../../components';
+import { Banner, Button, TextField } from '../../components';
+import { FormSheet } from '../../components/FormSheet';
 import { useAction } from '../../hooks/useAction';
 
 /** Edits `savedNote`. It asks before it drops a change, and keeps the text when `onSave` rejects. */
 export function NoteSheet({ playerName, savedNote, onSave, onClose }) {
   const { t } = useTranslation();
   const [text, setText] = useState(savedNote);
-  const [isDiscardOffered, setIsDiscardOffered] = useState(false);
   const save = useAction(onSave, { isErrorInline: true, onSuccess: onClose });
   const note = text.trim();
   const isChanged = note !== savedNote;
@@ -16,12 +16,7 @@ export function NoteSheet({ playerName, savedNote, onSave, onClose }) {
   const lengths = { length: note.length, limit: LIMITS.noteLength };
 
   return (
-    <Sheet
-      isOpen
-      title={t('account.note.title')}
-      isSwipeDisabled={isChanged}
-      onClose={isChanged ? () => setIsDiscardOffered(true) : onClose}
-    >
+    <FormSheet title={t('account.note.title')} hasChanges={isChanged} onClose={onClose}>
       <TextField
         multiline
         label={t('account.note.label', { name: playerName })}
@@ -33,20 +28,12 @@ export function NoteSheet({ playerName, savedNote, onSave, onClose }) {
         testID="note-input"
       />
       {save.errorMessage && <Banner tone="negative" message={save.errorMessage} />}
-      {isDiscardOffered && isChanged && (
-        <Banner
-          tone="warning"
-          message={t('account.note.discardQuestion')}
-          actionLabel={t('account.note.discard')}
-          onAction={onClose}
-        />
-      )}
       <Button
         label={t('common.save')}
         isDisabled={!isChanged || isTooLong}
         isLoading={save.isPending}
         onPress={() => save.run({ note })}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

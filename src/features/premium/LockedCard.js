@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import Lock from 'lucide-react-native/icons/lock';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Badge, Button, Card, Column, Icon, Pill, Row, Text } from '../../components';
 import { FEATURE_ICONS } from './premiumFeatures';
+
+// With less width than this, the pill wraps below the text.
+const MIN_TEXT_WIDTH = 160;
 
 function LockedRow({ feature, onPress }) {
   const { t } = useTranslation();
@@ -17,13 +21,15 @@ function LockedRow({ feature, onPress }) {
     >
       <Row gap="md">
         <Icon icon={Lock} tone="warning" />
-        <Column flex gap="xxs">
-          <Text variant="bodyStrong">{title}</Text>
-          <Text variant="caption" tone="secondary">
-            {summary}
-          </Text>
-        </Column>
-        <Pill label={t('premium.title')} tone="warning" />
+        <Row flex wrap>
+          <Column gap="xxs" style={styles.text}>
+            <Text variant="bodyStrong">{title}</Text>
+            <Text variant="caption" tone="secondary">
+              {summary}
+            </Text>
+          </Column>
+          <Pill label={t('premium.title')} tone="warning" />
+        </Row>
       </Row>
     </Card>
   );
@@ -57,3 +63,7 @@ export function LockedCard({ feature, variant = 'row' }) {
   const Layout = variant === 'full' ? LockedSection : LockedRow;
   return <Layout feature={feature} onPress={() => navigation.navigate('Premium', { feature })} />;
 }
+
+const styles = StyleSheet.create({
+  text: { flexGrow: 1, flexShrink: 1, flexBasis: MIN_TEXT_WIDTH },
+});

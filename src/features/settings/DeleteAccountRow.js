@@ -8,8 +8,8 @@ import { useAction } from '../../hooks/useAction';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useUserScope } from '../../hooks/useUserScope';
 import { useIsPremium } from '../club/useClub';
+import { useSession } from '../session/useSession';
 import { Fact } from './Fact';
-import { useSignOut } from './useSignOut';
 
 export function DeleteAccountRow() {
   const { t } = useTranslation();
@@ -17,12 +17,14 @@ export function DeleteAccountRow() {
   const showToast = useToast();
   const isOnline = useIsOnline();
   const isPremium = useIsPremium();
-  const signOut = useSignOut();
+  const signOut = useSession((state) => state.signOut);
   const [isOpen, setIsOpen] = useState(false);
 
   async function deleteAccount() {
     await scope.callFunction('deleteAccount');
     await signOut();
+    // A request that the deletion interrupted ends the session as expired, which keeps the cache.
+    await scope.cache.clear();
     showToast({ message: t('settings.deletion.done') });
   }
 

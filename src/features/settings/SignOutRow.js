@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmSheet, ListRow } from '../../components';
 import { useAction } from '../../hooks/useAction';
-import { useSignOut } from './useSignOut';
+import { useSession } from '../session/useSession';
 
 export function SignOutRow() {
   const { t } = useTranslation();
   const [isOpen, setIsOpen] = useState(false);
-  const signOut = useAction(useSignOut(), { isErrorInline: true });
+  const endSession = useSession((state) => state.signOut);
+  const signOut = useAction(endSession, { isErrorInline: true });
 
   return (
     <>
