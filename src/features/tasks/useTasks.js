@@ -22,6 +22,12 @@ export function useTasks() {
   const summary = useMemo(() => summariseTasks(items, now), [items, now]);
   const restoreAction = useAction((tasks) => Promise.all(tasks.map(saveItem)));
 
+  function openEditor(task) {
+    // A toast would cover the editor's fields.
+    showToast(null);
+    setEditedTask(task);
+  }
+
   function offerUndo(message, tasks) {
     showToast({ message, actionLabel: t('common.undo'), onAction: () => restoreAction.run(tasks) });
   }
@@ -45,14 +51,14 @@ export function useTasks() {
     error,
     refetch,
     isOnline,
-    startNewTask: () => setEditedTask(createTask({ id: createId() }, Date.now())),
+    startNewTask: () => openEditor(createTask({ id: createId() }, Date.now())),
     deleteTasks: deleteAction.run,
     rowProps: {
       now,
       toggledTask,
       isDisabled: !isOnline,
       onToggle: toggleAction.run,
-      onEdit: setEditedTask,
+      onEdit: openEditor,
     },
     editorProps: {
       task: editedTask,
