@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import sumBy from 'lodash/sumBy';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
@@ -8,7 +9,7 @@ import { openRoute } from '../../navigation/openRoute';
 import { useLastUpdatedText } from '../club/SyncStatus';
 import { useClub } from '../club/useClub';
 import { PopHeadline } from './PopHeadline';
-import { getChangeTone, useChangeText } from './useChangeText';
+import { useChangeText } from './useChangeText';
 import { useWeeklyReport } from './useWeeklyReport';
 
 const PREVIEW_COUNT = 2;
@@ -22,25 +23,24 @@ function ChangePreview({ report }) {
     ),
     ...report.juniors.rows.map(({ junior, delta }) => ({ delta, person: junior })),
   ];
+  const previewedPops = changes.filter(({ delta }) => delta > 0).slice(0, PREVIEW_COUNT);
+  const remainingCount = report.popCount - sumBy(previewedPops, 'delta');
   if (changes.length === 0) return null;
 
   return (
     <Row wrap gap="xs">
-      {changes.slice(0, PREVIEW_COUNT).map((change) => (
+      {previewedPops.map((pop) => (
         <Pill
-          key={`${change.person.id}-${change.skill}`}
-          tone={getChangeTone(change.delta)}
-          label={t('report.latest.change', {
-            name: change.person.surname,
-            change: formatChange(change),
-          })}
+          key={`${pop.person.id}-${pop.skill}`}
+          tone="positive"
+          label={t('report.latest.change', { name: pop.person.surname, change: formatChange(pop) })}
         />
       ))}
-      {changes.length > PREVIEW_COUNT && (
-        <Pill
-          tone="secondary"
-          label={t('report.latest.more', { count: changes.length - PREVIEW_COUNT })}
-        />
+      {remainingCount > 0 && (
+        <Pill tone="secondary" label={t('report.latest.more', { count: remainingCount })} />
+      )}
+      {report.dropCount > 0 && (
+        <Pill tone="negative" label={t('report.drops', { count: report.dropCount })} />
       )}
     </Row>
   );

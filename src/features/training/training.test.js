@@ -184,6 +184,18 @@ describe('latest training card', () => {
     expect(screen.getByTestId('latest-training')).toHaveTextContent(/2new pops1 senior · 1 junior/);
   });
 
+  test('previews two pops and counts the other pops and the drops', async () => {
+    const juniors = [
+      [5, 6],
+      [5, 7],
+      [7, 6],
+    ].map((levels, index) => buildJunior({ id: 101 + index, levels }));
+    await renderApp({ players, juniors });
+    expect(screen.getByTestId('latest-training')).toHaveTextContent(
+      /Wilk \+1 passingSanz \+2 levels1 more1 drop$/,
+    );
+  });
+
   test('opens the report', async () => {
     await renderApp({ players });
     await pressElement(screen.getByTestId('latest-training'));
