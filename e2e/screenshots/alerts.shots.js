@@ -49,8 +49,7 @@ test('followed players, the price alert and the inbox', async ({
   await capture('alerts-inbox-read');
 
   await page.getByTestId('section-followed').click();
-  await expect(page.getByText(t('alerts.followed.nextDeadline'))).toBeVisible();
-  await page.waitForLoadState('networkidle');
+  await expect(page.getByTestId('follow-valuation').first()).toBeVisible();
   await capture('alerts-followed', { isFullLength: true });
 
   await page.getByTestId('toggle-price').nth(1).click();

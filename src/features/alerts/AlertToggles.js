@@ -2,23 +2,31 @@ import BellOff from 'lucide-react-native/icons/bell-off';
 import BellRing from 'lucide-react-native/icons/bell-ring';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Chip, Row } from '../../components';
+import { Icon, Row, Text, Touchable } from '../../components';
 import { useAction } from '../../hooks/useAction';
 import { useCollection } from '../../hooks/useCollection';
 import { useIsOnline } from '../../hooks/useIsOnline';
+import { colors, getTint, radii, sizes, spacing } from '../../theme';
 import { useMoneyFormat } from '../club/useMoneyFormat';
 import { useHasCurrencyRate } from '../valuation/useValuations';
 
-function AlertToggle({ isOn, ...props }) {
+function AlertToggle({ label, isOn, ...props }) {
+  const isOnline = useIsOnline();
+  const tone = isOn ? 'accent' : 'secondary';
   return (
-    <Chip
+    <Touchable
       role="switch"
       aria-checked={isOn}
-      icon={isOn ? BellRing : BellOff}
-      isSelected={isOn}
-      isDisabled={!useIsOnline()}
+      aria-label={label}
+      isDisabled={!isOnline}
+      style={[styles.toggle, isOn && styles.toggleOn]}
       {...props}
-    />
+    >
+      <Icon icon={isOn ? BellRing : BellOff} tone={tone} size="iconSmall" />
+      <Text variant="smallStrong" tone={tone} align="center">
+        {label}
+      </Text>
+    </Touchable>
   );
 }
 
@@ -32,7 +40,7 @@ export function AlertToggles({ follow, onEditPrice }) {
   const hasPriceAlert = follow.alertPriceUnder !== null;
 
   return (
-    <Row wrap style={styles.toggles}>
+    <Row align="stretch">
       {hasCurrencyRate && (
         <AlertToggle
           label={
@@ -59,4 +67,17 @@ export function AlertToggles({ follow, onEditPrice }) {
   );
 }
 
-const styles = StyleSheet.create({ toggles: { rowGap: 0 } });
+const styles = StyleSheet.create({
+  toggle: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xxs,
+    padding: spacing.xs,
+    borderWidth: 1,
+    borderColor: colors.divider,
+    borderRadius: radii.control,
+  },
+  toggleOn: { borderColor: colors.borderStrong, backgroundColor: getTint('accent') },
+});

@@ -9,10 +9,9 @@ import { getPlayerPosition } from '../../../functions/domain/positions.js';
 import {
   Badge,
   Card,
-  Divider,
+  Column,
   IconButton,
   ListRow,
-  Pill,
   Row,
   SwipeToDelete,
   Text,
@@ -20,33 +19,65 @@ import {
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme';
 import { useMoneyFormat } from '../club/useMoneyFormat';
-import { ListingPrice } from '../market/ListingPrice';
+import { DeadlineCountdown } from '../market/DeadlineCountdown';
 import { PositionBadge } from '../squad/PositionBadge';
 
 const STANDING_TONES = { below: 'positive', within: 'secondary', above: 'warning' };
 
-function ValuationLine({ valuation, listing }) {
+function Figure({ label, children }) {
+  return (
+    <Column flex gap="xxs" align="center">
+      {children}
+      <Text variant="small" tone="secondary" align="center">
+        {label}
+      </Text>
+    </Column>
+  );
+}
+
+function ValuationVerdict({ valuation, price }) {
+  const { t } = useTranslation();
+  let verdict = { tone: 'secondary', text: t('valuation.noSales.title') };
+  if (valuation?.isLowConfidence) {
+    verdict = { tone: 'secondary', text: t('alerts.followed.lowConfidence') };
+  } else if (valuation) {
+    const { standing } = comparePriceToValuation(price, valuation);
+    verdict = { tone: STANDING_TONES[standing], text: t(`alerts.followed.standing.${standing}`) };
+  }
+  return (
+    <Text variant="caption" tone={verdict.tone} align="center" testID="follow-valuation">
+      {verdict.text}
+    </Text>
+  );
+}
+
+/** `valuation` is null if no sale is comparable, and undefined while it is not known. */
+function ListingFigures({ listing, valuation }) {
   const { t } = useTranslation();
   const { formatMoney } = useMoneyFormat();
-  if (valuation === null) {
-    return (
-      <Text variant="caption" tone="secondary">
-        {t('valuation.noSales.title')}
-      </Text>
-    );
-  }
-  const { standing } = comparePriceToValuation(getListingPrice(listing), valuation);
+  const price = getListingPrice(listing);
+  const priceLabel =
+    listing.currentBid === null ? t('market.auction.askingPrice') : t('market.auction.currentBid');
   return (
-    <Row wrap justify="space-between">
-      <Text variant="caption" tone="secondary">
-        {t('alerts.followed.valuation', { price: formatMoney(valuation.estimate) })}
-      </Text>
-      {valuation.isLowConfidence ? (
-        <Pill tone="secondary" label={t('valuation.lowConfidence')} />
-      ) : (
-        <Pill tone={STANDING_TONES[standing]} label={t(`alerts.followed.standing.${standing}`)} />
-      )}
-    </Row>
+    <Column>
+      <Row align="flex-start">
+        <Figure label={priceLabel}>
+          <Text variant="figureSmall">{formatMoney(price)}</Text>
+        </Figure>
+        <Figure label={t('valuation.title')}>
+          <Text variant="figureSmall">{valuation ? formatMoney(valuation.estimate) : '–'}</Text>
+        </Figure>
+        <Figure label={t('market.auction.endsIn')}>
+          <DeadlineCountdown
+            deadline={listing.deadline}
+            variant="figureSmall"
+            tone="text"
+            align="center"
+          />
+        </Figure>
+      </Row>
+      {valuation !== undefined && <ValuationVerdict valuation={valuation} price={price} />}
+    </Column>
   );
 }
 
@@ -74,7 +105,7 @@ export function FollowCard({ follow, listing, valuation, statusText, onRemove, c
                 <Badge icon={UserRound} tone="secondary" />
               )
             }
-            trailing={listing && <ListingPrice listing={listing} />}
+            trailing={null}
             onPress={() => navigation.navigate('ListedPlayer', { playerId, listing })}
             style={styles.summary}
           />
@@ -87,10 +118,7 @@ export function FollowCard({ follow, listing, valuation, statusText, onRemove, c
             onPress={onRemove}
           />
         </Row>
-        {listing && valuation !== undefined && (
-          <ValuationLine valuation={valuation} listing={listing} />
-        )}
-        {children && <Divider />}
+        {listing && <ListingFigures listing={listing} valuation={valuation} />}
         {children}
       </Card>
     </SwipeToDelete>
@@ -98,6 +126,6 @@ export function FollowCard({ follow, listing, valuation, statusText, onRemove, c
 }
 
 const styles = StyleSheet.create({
-  card: { gap: spacing.sm, paddingHorizontal: spacing.md, paddingVertical: spacing.sm },
-  summary: { flex: 1, paddingVertical: spacing.xs },
+  card: { padding: spacing.md },
+  summary: { flex: 1, paddingVertical: 0 },
 });

@@ -73,16 +73,17 @@ function FollowCards({ follows }) {
   const unfollow = useUnfollow();
   const listings = useFollowedListings(follows);
   const entries = joinFollowsWithListings(follows, listings.listingsById, useNow());
-  const { valuationsById } = useValuations(
+  const valuations = useValuations(
     Object.values(listings.listingsById).map(({ player }) => player),
   );
+  const failedQuery = [listings, valuations].find(({ error }) => error);
   const [editedFollowId, setEditedFollowId] = useState(null);
   const editedEntry = entries.find(({ follow }) => follow.id === editedFollowId);
 
   const header = (
     <Column gap="md" style={styles.header}>
-      {isOnline && listings.error && (
-        <RetryBanner error={listings.error} onRetry={listings.refetch} />
+      {isOnline && failedQuery && (
+        <RetryBanner error={failedQuery.error} onRetry={failedQuery.refetch} />
       )}
       <PermissionNotice />
       {entries[0].listing && <NextDeadlineCard {...entries[0]} followCount={follows.length} />}
@@ -94,7 +95,7 @@ function FollowCards({ follows }) {
       <FollowCard
         follow={follow}
         listing={listing}
-        valuation={valuationsById[follow.playerId]}
+        valuation={valuations.valuationsById[follow.playerId]}
         statusText={t(`alerts.followed.status.${getUnlistedStatus(listings)}`)}
         onRemove={() => unfollow.run(follow)}
       >

@@ -84,7 +84,7 @@ describe('followed players', () => {
   test('a card shows the price, the deadline and the valuation in the club’s currency', async () => {
     await renderAlerts();
     expect(screen.getByTestId('follow-7')).toHaveTextContent(
-      /€100k2h 59m.*Valued at €200kBelow usual price/,
+      /€100kAsking price€200kValuation2h 59mEnds inCheaper than similar players/,
     );
   });
 
@@ -253,7 +253,7 @@ describe('the deadline reminder', () => {
 
     const deadline = LISTING.deadline + HOUR_MS;
     functions.getListings = () => ({ listings: [{ ...LISTING, deadline }] });
-    await flushEffects(5 * MINUTE_MS);
+    await pressElement(screen.getByTestId('refresh'));
     await flushEffects();
     expect(listReminderTimes(services)).toEqual([deadline - 5 * MINUTE_MS]);
   });
