@@ -3,6 +3,7 @@ import { DAY_MS } from '../functions/domain/calendar.js';
 import { readPushTokensOfUser } from '../functions/src/push/tokens.js';
 import { market, openAlerts, seedFollow } from './support/alerts.js';
 import { expect, test } from './support/fixtures.js';
+import { swipeLeft } from './support/gestures.js';
 
 /** The game's base currency is Poland's, so that typed and stored amounts are the same. */
 const POLISH_PREMIUM_CLUB = { template: 'newcomer', countryCode: 1, isPremium: true };
@@ -11,14 +12,6 @@ const POLISH_PREMIUM_CLUB = { template: 'newcomer', countryCode: 1, isPremium: t
 async function readPendingPushes(firestore, { uid }) {
   const [device] = await readPushTokensOfUser(firestore, uid);
   return createFakePushSender(firestore).getMessages(device.get('token'));
-}
-
-async function swipeLeft(page, locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  await page.mouse.move(x + width * 0.9, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width * 0.3, y + height / 2, { steps: 10 });
-  await page.mouse.up();
 }
 
 test('acceptance 9: a bid under the threshold sends one notification, which does not repeat', async ({
