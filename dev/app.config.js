@@ -9,5 +9,6 @@ export default {
   version,
   backgroundColor,
   platforms: ['ios', 'android', 'web'],
-  web: { favicon: '../assets/favicon.png' },
+  // Expo resolves this path from the working directory, which is the repository's root.
+  web: { favicon: 'assets/favicon.png' },
 };

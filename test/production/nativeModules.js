@@ -21,7 +21,13 @@ export const notifeeModule = {
   getInitialNotification: resolveTo(null),
   getTriggerNotificationIds: resolveTo([]),
 };
-NativeModules.NotifeeApiModule = notifeeModule;
+Object.assign(NativeModules, {
+  NotifeeApiModule: notifeeModule,
+  RNCDatePicker: {},
+  RNCTimePicker: {},
+  RNCMaterialDatePicker: {},
+  RNCMaterialTimePicker: {},
+});
 
 export const expoModules = {
   ExpoSecureStore: {
@@ -38,6 +44,8 @@ export const expoModules = {
   ExpoBackgroundNotificationTasksModule: { registerTaskAsync: resolveTo() },
   ExpoNotificationPermissionsModule: { getPermissionsAsync: resolveTo({ granted: true }) },
   ExpoNotificationsHandlerModule: eventMethods,
+  ExpoNotificationChannelManager: {},
+  ExpoNotificationChannelGroupManager: {},
   ExpoNotificationsEmitter: {
     ...eventMethods,
     getLastNotificationResponse: () => null,

@@ -8,7 +8,7 @@ export const notificationStore = defineStore({
     /** 'granted', 'denied' or 'undetermined'; null until the phone has been asked. */
     permissionStatus: null,
     isPromptDismissed: false,
-    /** The push token that the backend holds for this phone. */
+    /** The push token that this phone last sent to the backend. */
     pushToken: null,
   },
   persistedKeys: ['isPromptDismissed', 'pushToken'],
@@ -35,8 +35,9 @@ export const notificationStore = defineStore({
       cancelAll: () => enqueueUpdate(notifications.cancelAll),
 
       async registerDevice(device, language) {
-        await scope.callFunction('registerPushToken', { ...device, language });
+        // Stored first: the backend may keep a token whose response never arrives.
         set({ pushToken: device.token });
+        await scope.callFunction('registerPushToken', { ...device, language });
       },
     };
   },
