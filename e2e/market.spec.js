@@ -84,6 +84,7 @@ test('a premium user sees the valuation of a listed player', async ({ page, app,
   await scout.fillBound('maxAge', '17');
   await scout.filterSheet.getByRole('radio', { name: t('skills.positionsShort.DEF') }).click();
   await scout.applyFilters();
+  await scout.sortBy('youngest');
   await scout.listings.first().click();
 
   await expect(page.getByTestId('valuation-estimate')).toHaveText(/^€\d/);

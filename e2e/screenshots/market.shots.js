@@ -173,6 +173,7 @@ test('listed player and valuations', async ({ page, app, network, t, capture }) 
   await scout.fillBound('maxAge', '20');
   await scout.filterSheet.getByRole('radio', { name: t('skills.positionsShort.ATT') }).click();
   await scout.applyFilters();
+  await scout.sortBy('skillTotal');
   await scout.listings.first().click();
   await expect(valuationCard.getByTestId('valuation-estimate')).toBeVisible();
   await capture('listed-player', { isFullLength: true });
@@ -223,6 +224,7 @@ test('listed player opened by his id alone', async ({ page, app, network, t, cap
   await network.failFunction('getListing', 'game_unavailable');
   const release = await network.holdFunction('getListing');
   await app.openTab('Market');
+  await scout.sortBy('youngest');
   const listing = scout.listings.first();
   const playerId = (await listing.getAttribute('data-testid')).replace('listing-', '');
   await listing.click();
@@ -230,6 +232,7 @@ test('listed player opened by his id alone', async ({ page, app, network, t, cap
   await goBack(page, t);
   await scout.screen.getByTestId('alerts-button').click();
   await page.getByTestId(`follow-${playerId}`).getByRole('button').first().click();
+  await expect(page.getByTestId('toast')).toBeHidden();
   await capture('listed-player-loading');
   release();
   await expect(page.getByText(t('market.player.loadFailed'))).toBeVisible();
@@ -247,7 +250,9 @@ for (const { name, clubOptions, testId } of [
   test(name, async ({ page, app, t, capture }) => {
     await app.signInToNewClub({ template: 'newcomer', ...clubOptions });
     await app.openTab('Market');
-    await createScoutDriver(page, t).listings.first().click();
+    const scout = createScoutDriver(page, t);
+    await scout.sortBy('youngest');
+    await scout.listings.first().click();
     await expect(page.getByTestId(testId)).toBeVisible();
     await capture(name);
   });

@@ -18,7 +18,6 @@ export const CRITERIA_KEYS = {
 
 export const MARKET_KINDS = ['players', 'trainers'];
 
-/** firestore.rules repeats these ranges for saved filters. */
 export const CRITERIA_RANGES = {
   age: { min: 16, max: 99 },
   price: { min: 0, max: 1e12 },

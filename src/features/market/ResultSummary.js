@@ -4,6 +4,7 @@ import BookmarkPlus from 'lucide-react-native/icons/bookmark-plus';
 import Lock from 'lucide-react-native/icons/lock';
 import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Banner, Card, Column, IconButton, Row, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
@@ -29,21 +30,23 @@ export function ResultSummary({ result, onSave }) {
     <>
       <Card variant="highlighted" testID="result-summary">
         <Row gap="md">
-          <Text variant="figureLarge" testID="result-count" style={{ flexShrink: 0 }}>
-            {formatNumber(count)}
-          </Text>
-          <Column flex gap="xxs">
-            <Text variant="bodyStrong">
-              {isFiltered
-                ? t(`market.summary.matching.${kind}`, { count })
-                : t(`market.summary.listed.${kind}`, { count })}
+          <Row flex wrap gap="md" style={styles.count}>
+            <Text variant="figureLarge" testID="result-count">
+              {formatNumber(count)}
             </Text>
-            <Text variant="caption" tone="secondary">
-              {refreshedText}
-            </Text>
-          </Column>
+            <Column gap="xxs" style={styles.caption}>
+              <Text variant="bodyStrong">
+                {isFiltered
+                  ? t(`market.summary.matching.${kind}`, { count })
+                  : t(`market.summary.listed.${kind}`, { count })}
+              </Text>
+              <Text variant="caption" tone="secondary">
+                {refreshedText}
+              </Text>
+            </Column>
+          </Row>
           {isFiltered && (
-            <Row gap="xxs" style={{ marginRight: -spacing.sm }}>
+            <Row gap="xxs" style={styles.actions}>
               {!savedFilter && (
                 <IconButton
                   icon={BookmarkPlus}
@@ -76,3 +79,10 @@ export function ResultSummary({ result, onSave }) {
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  count: { rowGap: 0 },
+  // Narrower than this, the caption moves below the number.
+  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  actions: { marginRight: -spacing.sm },
+});

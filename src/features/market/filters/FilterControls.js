@@ -45,18 +45,18 @@ export function SliderField({
         />
       </Column>
       <Text
-        variant={isSet ? 'figureSmall' : 'caption'}
+        variant="figureSmall"
         tone={isSet ? 'accent' : 'secondary'}
         align="right"
         style={styles.value}
       >
-        {valueText}
+        {isSet ? valueText : '–'}
       </Text>
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  label: { width: '28%' },
-  value: { width: '13%' },
+  label: { width: '32%' },
+  value: { width: '11%' },
 });
