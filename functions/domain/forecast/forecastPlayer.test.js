@@ -15,6 +15,7 @@ import {
   getLeadingSkill,
   getNextPop,
   groupPopsByWeek,
+  isProjectionRaised,
   listUpcomingPops,
 } from './index.js';
 
@@ -156,6 +157,11 @@ describe('projection', () => {
     ];
     const { projectedWeeksPerPop, projectedLevels } = forecastPassing(history);
     expect([projectedWeeksPerPop[11], projectedLevels[11]]).toEqual([4, 13]);
+  });
+
+  test('is raised above the formula by a pop that is due', () => {
+    const skillForecast = forecastPassing(createPassingHistory([7, 8, 8, 8, 8, 8, 8]));
+    expect([1, 12].map((weeks) => isProjectionRaised(skillForecast, weeks))).toEqual([true, false]);
   });
 
   test('is slower when a birthday comes sooner', () => {

@@ -1,18 +1,24 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { Card, Column, Icon, ProgressRing, Row, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { SOURCE_LOOKS } from './sourceLooks';
 import { useForecastText } from './useForecastText';
 
 const MAX_LARGE_FIGURE_LENGTH = 3;
+const MIN_REGULAR_WIDTH = 375;
+const LAYOUTS = {
+  regular: { ringSize: 84, gap: 'lg', headlineVariant: 'figureLarge' },
+  compact: { ringSize: 68, gap: 'md', headlineVariant: 'figure' },
+};
 const IDLE_RINGS = {
   atCap: { icon: Trophy, tone: 'warning', progress: 1 },
   notTrained: { icon: Pause, tone: 'secondary', progress: 0 },
 };
 
-function PopRing({ skillForecast }) {
+function PopRing({ skillForecast, size }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
   const { status, progress, isProgressKnown } = skillForecast;
@@ -20,7 +26,7 @@ function PopRing({ skillForecast }) {
   if (progress === null) {
     const { icon, ...ring } = IDLE_RINGS[status];
     return (
-      <ProgressRing {...ring} label={t(`forecast.verdicts.pill.${status}`)}>
+      <ProgressRing {...ring} size={size} label={t(`forecast.verdicts.pill.${status}`)}>
         <Icon icon={icon} tone={ring.tone} size="iconLarge" />
       </ProgressRing>
     );
@@ -30,6 +36,7 @@ function PopRing({ skillForecast }) {
   return (
     <ProgressRing
       progress={progress}
+      size={size}
       tone={status === 'due' ? 'positive' : 'accent'}
       label={t('forecast.progressLabel', { percent })}
     >
@@ -48,6 +55,8 @@ export function NextPopCard({ skillForecast, trainingPlan, onPress }) {
   const { t } = useTranslation();
   const text = useForecastText();
   const { source, weeksUntilPop } = skillForecast;
+  const layout =
+    useWindowDimensions().width < MIN_REGULAR_WIDTH ? LAYOUTS.compact : LAYOUTS.regular;
   const hasPop = weeksUntilPop !== null;
   const { icon, tone } = SOURCE_LOOKS[source];
   return (
@@ -57,15 +66,17 @@ export function NextPopCard({ skillForecast, trainingPlan, onPress }) {
       accessibilityHint={t('forecast.why.title')}
       testID="next-pop"
     >
-      <Row gap="lg">
-        <PopRing skillForecast={skillForecast} />
+      <Row gap={layout.gap}>
+        <PopRing skillForecast={skillForecast} size={layout.ringSize} />
         <Column flex gap="xxs">
           <Text variant="label" tone="accent">
             {hasPop
               ? t('forecast.nextPop', { step: text.formatStep(skillForecast) })
               : text.formatLevel(skillForecast)}
           </Text>
-          <Text variant="figureLarge">{text.formatVerdict(skillForecast, 'headline')}</Text>
+          <Text variant={layout.headlineVariant}>
+            {text.formatVerdict(skillForecast, 'headline')}
+          </Text>
           <Text variant="caption" tone="secondary">
             {text.formatTiming(skillForecast, trainingPlan)}
           </Text>

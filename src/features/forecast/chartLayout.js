@@ -10,6 +10,7 @@ const MAX_PAST_WEEKS = 20;
 const MIN_LEVEL_SPAN = 4;
 const MAX_GRID_STEP_COUNT = 5;
 const MIN_LABEL_DISTANCE = 46;
+const MIN_NOW_LABEL_DISTANCE = 38;
 
 /** The recent rows since the last buy-back as `{weeks, level}`, where `weeks` is 0 now and negative before. */
 function getPastPoints(history, skill) {
@@ -40,11 +41,12 @@ function getBirthdays(lastRow, firstWeeks) {
 
 /** Marks as `isLabelled` the birthdays whose label overlaps neither "Now", another label nor an edge. */
 function placeBirthdayLabels(birthdays, nowX, width) {
-  const labelXs = [nowX];
+  const labelXs = [];
   return birthdays.map((birthday) => {
     const { x } = birthday;
     const isLabelled =
       Math.min(x, width - x) >= MIN_LABEL_DISTANCE / 2 &&
+      Math.abs(x - nowX) >= MIN_NOW_LABEL_DISTANCE &&
       labelXs.every((labelX) => Math.abs(labelX - x) >= MIN_LABEL_DISTANCE);
     if (isLabelled) labelXs.push(x);
     return { ...birthday, isLabelled };

@@ -4,6 +4,10 @@ import { PROJECTION_WEEKS } from '../../../functions/domain/forecast/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useClub } from '../club/useClub';
 
+function preventLineBreaks(text) {
+  return text.replace(/ /g, '\u00A0');
+}
+
 /** The wording of a skill forecast, shared by every screen that shows one. */
 export function useForecastText() {
   const { t } = useTranslation();
@@ -23,27 +27,24 @@ export function useForecastText() {
 
   /** "Passing 10 → 11" */
   function formatStep({ skill, level }, nextLevel = level + 1) {
-    return t('forecast.step', { skill: t(`skills.names.${skill}`), level, nextLevel });
+    return formatLevel({ skill, level: preventLineBreaks(`${level} → ${nextLevel}`) });
   }
 
   /** "1–2 weeks" */
   function formatRange({ earliestWeeks, latestWeeks }) {
     const earliest = Math.max(1, earliestWeeks);
-    if (earliest === latestWeeks) return t('common.weeks', { count: latestWeeks });
-    return t('forecast.range', { earliest, count: latestWeeks });
+    const key = earliest === latestWeeks ? 'common.weeks' : 'forecast.range';
+    return preventLineBreaks(t(key, { earliest, count: latestWeeks }));
   }
 
   /** "Thu 14 Jan · 1–2 weeks", or why the skill has no date. */
   function formatTiming(skillForecast, trainingPlan) {
-    const { skill, status, weeksUntilPop } = skillForecast;
+    const { status, weeksUntilPop } = skillForecast;
     if (status === 'atCap') return t('forecast.reasons.atCap');
     if (status === 'notTrained') {
-      if (skill === 'keeper' && trainingPlan.position !== 'GK')
-        return t('forecast.reasons.outfield');
+      if (trainingPlan.trainingKind === 'none') return t('forecast.reasons.noSlot');
       return t(
-        trainingPlan.trainingKind === 'none'
-          ? 'forecast.reasons.noSlot'
-          : 'forecast.reasons.noMinutes',
+        trainingPlan.intensity === 0 ? 'forecast.reasons.noMinutes' : 'forecast.reasons.outfield',
       );
     }
     if (weeksUntilPop > PROJECTION_WEEKS) return t('forecast.reasons.distant');

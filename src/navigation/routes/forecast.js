@@ -1,3 +1,0 @@
-import { TrainingPlannerScreen } from '../../screens/TrainingPlannerScreen';
-
-export const forecastRoutes = [{ name: 'TrainingPlanner', component: TrainingPlannerScreen }];
