@@ -78,7 +78,10 @@ export function createMarketControlRouter(world, market) {
     response.json(players.listOpen().map(({ person }) => person.id)),
   );
   router.get('/request-counts', (request, response) => response.json(market.requestCounts));
-  router.get('/past-sales', (request, response) => response.json(createPastSales(world.getNow())));
+  router.get('/past-sales', (request, response) => {
+    const demoClub = world.listClubs().find((club) => club.template === 'established');
+    response.json(createPastSales(world.getNow(), demoClub.players));
+  });
 
   return router;
 }

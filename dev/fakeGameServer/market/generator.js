@@ -1,9 +1,11 @@
 import clamp from 'lodash/clamp.js';
+import mapValues from 'lodash/mapValues.js';
 import range from 'lodash/range.js';
 import { DAY_MS, MINUTE_MS } from '../../../functions/domain/calendar.js';
 import { SALES_WINDOW_MS } from '../../../functions/domain/market/valuation.js';
 import { getSkillCap } from '../../../functions/domain/skills.js';
 import { COUNTRIES } from '../countries.js';
+import { createRandomIdentity } from '../names.js';
 import { createRandom } from '../random.js';
 import { toName } from '../shapes.js';
 import { createRandomPlayer } from '../simulation/randomPlayer.js';
@@ -15,6 +17,7 @@ const MIN_TIME_LEFT_MS = 10 * MINUTE_MS;
 const BID_PROBABILITY = 0.45;
 const PRICE_STEP = 4000;
 const PAST_SALE_COUNT = 7000;
+const SALES_PER_SQUAD_PLAYER = 6;
 const FIRST_SOLD_PLAYER_ID = 60_000_000;
 const FIRST_TEAM_ID = 700_000;
 
@@ -57,6 +60,13 @@ function roundPrice(price) {
   return Math.max(1, Math.round(price / PRICE_STEP)) * PRICE_STEP;
 }
 
+function withWholeLevels(player) {
+  const skills = mapValues(player.skills, (level, skill) =>
+    Math.min(Math.floor(level), getSkillCap(skill)),
+  );
+  return { ...player, skills };
+}
+
 function createMarketPlayer(random, id) {
   // Squaring makes young players the most frequent.
   const age = YOUNGEST_AGE + Math.floor(random.getFloat() ** 2 * (OLDEST_AGE - YOUNGEST_AGE + 1));
@@ -67,11 +77,12 @@ function createMarketPlayer(random, id) {
     position: random.pickItem(POSITION_POOL),
     keyLevel,
   });
-  const levels = Object.entries(player.skills).map(([skill, level]) => [
-    skill,
-    Math.min(Math.floor(level), getSkillCap(skill)),
-  ]);
-  return { ...player, skills: Object.fromEntries(levels) };
+  return withWholeLevels(player);
+}
+
+/** A player with the age and the skills of `player`, but another identity. */
+function createSimilarPlayer(random, id, player) {
+  return withWholeLevels({ ...player, id, ...createRandomIdentity(random) });
 }
 
 function getFairPrice(player) {
@@ -111,11 +122,18 @@ export function createTrainerAuction(id, now) {
   });
 }
 
-/** Thirteen weeks of sales before `now`, in the shape that the backend stores. */
-export function createPastSales(now) {
+/**
+ * Thirteen weeks of sales before `now`, in the shape that the backend stores. Each player of `squad`
+ * gets a few comparable ones.
+ */
+export function createPastSales(now, squad) {
   const random = createRandom('sales');
   return range(PAST_SALE_COUNT).map((index) => {
-    const player = createMarketPlayer(random, FIRST_SOLD_PLAYER_ID + index);
+    const id = FIRST_SOLD_PLAYER_ID + index;
+    const squadPlayer = squad[Math.floor(index / SALES_PER_SQUAD_PLAYER)];
+    const player = squadPlayer
+      ? createSimilarPlayer(random, id, squadPlayer)
+      : createMarketPlayer(random, id);
     return {
       playerId: player.id,
       playerName: toName(player).full,
