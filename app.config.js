@@ -32,11 +32,13 @@ export default {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.SCHEDULE_EXACT_ALARM',
     ],
   },
   plugins: [
     'expo-background-task',
     'expo-font',
+    './plugins/withLargerStorage.cjs',
     '@react-native-community/datetimepicker',
     ['expo-localization', { supportedLocales: LANGUAGES }],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],

@@ -26,6 +26,7 @@ function createScreenProject(platform) {
     setupFilesAfterEnv: ['<rootDir>/test/app/setupTimers.js'],
     transformIgnorePatterns: [`/node_modules/(?!(${TRANSFORMED_PACKAGES.join('|')}))`],
     moduleNameMapper: {
+      '^@gorhom/bottom-sheet$': '@gorhom/bottom-sheet/src',
       '^lucide-react-native/icons/(.*)$':
         '<rootDir>/node_modules/lucide-react-native/dist/cjs/icons/$1.js',
       '^react-native-gesture-handler/ReanimatedSwipeable$':
@@ -43,6 +44,7 @@ const domainProject = {
 };
 
 export default {
+  maxWorkers: '100%',
   testTimeout: 60_000,
   projects: [domainProject, createScreenProject('ios'), createScreenProject('android')],
 };

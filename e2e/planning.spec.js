@@ -1,9 +1,7 @@
 import { endOfToday } from 'date-fns/endOfToday';
 import { format } from 'date-fns/format';
 import { expect, test } from './support/fixtures.js';
-
-const SWIPE_DISTANCE = 200;
-const SWIPE_STEP_COUNT = 10;
+import { swipeLeft } from './support/gestures.js';
 
 async function addTask({ page, t }, { title, isUrgent, dueDate }) {
   await page.getByRole('button', { name: t('tasks.add'), exact: true }).click();
@@ -30,14 +28,6 @@ function listTitlesFromTop(page) {
         )
         .map((element) => element.textContent),
     );
-}
-
-async function swipeLeft(page, locator) {
-  const { x, y, width, height } = await locator.boundingBox();
-  await page.mouse.move(x + width, y + height / 2);
-  await page.mouse.down();
-  await page.mouse.move(x + width - SWIPE_DISTANCE, y + height / 2, { steps: SWIPE_STEP_COUNT });
-  await page.mouse.up();
 }
 
 test('acceptance 10: an urgent undated task is listed before a task due today', async ({

@@ -1,5 +1,7 @@
+import { focusManager } from '@tanstack/react-query';
 import { registerRootComponent } from 'expo';
 import { preventAutoHideAsync } from 'expo-splash-screen';
+import { AppState } from 'react-native';
 import { App } from '../App';
 import { defineBackgroundSync } from './features/autoSync/backgroundSync';
 import { createSession } from './features/session/createSession';
@@ -8,6 +10,8 @@ import { createSession } from './features/session/createSession';
 export function registerApp(services, overlay = null) {
   const session = createSession(services);
   defineBackgroundSync({ services, session });
+  // Stale queries reload when the app returns to the foreground.
+  AppState.addEventListener('change', (state) => focusManager.setFocused(state === 'active'));
   preventAutoHideAsync();
   registerRootComponent(function Root() {
     return (

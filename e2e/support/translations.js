@@ -1,16 +1,11 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readFileSync } from 'node:fs';
 import path from 'node:path';
 import i18next from 'i18next';
 import { ROOT_DIRECTORY } from '../../dev/stack/environment.js';
 
 function readTranslation(language) {
-  const directory = path.join(ROOT_DIRECTORY, 'src/locales', language);
-  const fileNames = readdirSync(directory).filter((fileName) => fileName.endsWith('.json'));
-  return Object.fromEntries(
-    fileNames.map((fileName) => [
-      path.parse(fileName).name,
-      JSON.parse(readFileSync(path.join(directory, fileName), 'utf8')),
-    ]),
+  return JSON.parse(
+    readFileSync(path.join(ROOT_DIRECTORY, `src/locales/${language}.json`), 'utf8'),
   );
 }
 
@@ -25,7 +20,7 @@ export function createTranslator(language) {
     },
     interpolation: { escapeValue: false },
     parseMissingKeyHandler(key) {
-      throw new Error(`Translation key "${key}" does not exist in src/locales/${language}.`);
+      throw new Error(`Translation key "${key}" does not exist in src/locales/${language}.json.`);
     },
   });
 }

@@ -1,4 +1,6 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
+// Inside a sheet on Android, React Native's own ScrollView loses the drag to the sheet.
+import { ScrollView } from 'react-native-gesture-handler';
 import { colors, radii, sizes, spacing } from '../theme';
 import { Row } from './Layout';
 import { Pill } from './Pill';

@@ -1,8 +1,16 @@
 import { BottomSheetBackdrop, BottomSheetModal, BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { useNavigation } from '@react-navigation/native';
 import X from 'lucide-react-native/icons/x';
 import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
-import { BackHandler, Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
+import {
+  BackHandler,
+  Keyboard,
+  Platform,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useServices } from '../hooks/useServices';
 import { colors, radii, spacing } from '../theme';
@@ -37,10 +45,15 @@ function OpenSheet({ title, onClose, isSwipeDisabled = false, testID, children }
   const { height } = useWindowDimensions();
   const modalRef = useRef(null);
   const isMountedRef = useRef(false);
+  const navigation = useNavigation();
   useAndroidBackButton(onClose);
+
+  // A sheet is drawn above the navigator, so it would cover the screen that a notification opens.
+  useEffect(() => navigation.addListener('blur', onClose), [navigation, onClose]);
 
   useEffect(() => {
     isMountedRef.current = true;
+    Keyboard.dismiss();
     modalRef.current.present();
     return () => {
       isMountedRef.current = false;

@@ -7,6 +7,20 @@ import { Text } from './Text';
 /** The input component in use. A sheet provides one that moves it above the keyboard. */
 export const TextInputContext = createContext({ Input: TextInput });
 
+/**
+ * A local copy of `value`. A sheet's portal delivers props one commit late, and a native input
+ * would put its old text back after each keystroke.
+ */
+function useMirroredText(value) {
+  const [text, setText] = useState(value);
+  const [previousValue, setPreviousValue] = useState(value);
+  if (value !== previousValue) {
+    setPreviousValue(value);
+    setText(value);
+  }
+  return [text, setText];
+}
+
 /** A labelled input with its `error` or `hint` below it. Other props go to the TextInput. */
 export function TextField({
   label,
@@ -14,12 +28,20 @@ export function TextField({
   error,
   hint,
   accessory,
+  value,
+  onChangeText,
   onBlur,
   style,
   ...props
 }) {
   const { Input } = useContext(TextInputContext);
   const [isFocused, setIsFocused] = useState(false);
+  const [text, setText] = useMirroredText(value);
+
+  function handleChangeText(nextText) {
+    setText(nextText);
+    onChangeText(nextText);
+  }
 
   function handleBlur(event) {
     setIsFocused(false);
@@ -36,6 +58,8 @@ export function TextField({
       <View style={[styles.frame, isFocused && styles.focused, error && styles.invalid]}>
         <Input
           aria-label={label}
+          value={text}
+          onChangeText={handleChangeText}
           keyboardAppearance="dark"
           maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.secondary}

@@ -26,9 +26,12 @@ export async function removeOtherCaches(storage, uid) {
   return otherKeys.length > 0;
 }
 
+async function listStoredKeys(storage, prefix) {
+  return (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
 async function readEntries(storage, prefix) {
-  const keys = (await storage.getAllKeys()).filter((key) => key.startsWith(prefix));
-  const pairs = await storage.multiGet(keys);
+  const pairs = await storage.multiGet(await listStoredKeys(storage, prefix));
   return pairs.map(([key, json]) => [key.slice(prefix.length), parseEntry(json)]);
 }
 
@@ -65,12 +68,18 @@ export async function openUserCache(storage, uid) {
     keys.forEach((key) => entries.delete(key));
   }
 
+  /** Asks the storage for the keys, since `entries` lacks any that could not be read. */
+  async function removeAllEntries() {
+    await storage.multiRemove(await listStoredKeys(storage, prefix));
+    entries.clear();
+  }
+
   return {
     read: (key) => entries.get(key),
     listKeys: () => [...entries.keys()],
     write: (valuesByKey) => enqueueOperation(() => writeEntries(valuesByKey)),
     remove: (keys) => enqueueOperation(() => removeEntries(keys)),
-    clear: () => enqueueOperation(() => removeEntries([...entries.keys()])),
+    clear: () => enqueueOperation(removeAllEntries),
     /** Ignores later writes, such as that of a request that outlives a sign-out. */
     close() {
       isClosed = true;

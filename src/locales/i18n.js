@@ -3,7 +3,7 @@ import 'intl-pluralrules';
 import { createInstance } from 'i18next';
 import { initReactI18next } from 'react-i18next';
 import { LANGUAGES } from '../../functions/domain/limits.js';
-import { en } from './en';
+import en from './en.json';
 
 const FALLBACK_LANGUAGE = 'en';
 

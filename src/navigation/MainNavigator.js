@@ -2,16 +2,14 @@ import { BottomSheetModalProvider } from '@gorhom/bottom-sheet';
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import partition from 'lodash/partition';
 import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '../theme';
-import { routes } from './routes';
+import { stackRoutes, tabRoutes } from './routes';
 import { SignedInEffects } from './SignedInEffects';
 import { TabBar } from './TabBar';
 
 const Stack = createNativeStackNavigator();
 const Tab = createBottomTabNavigator();
-const [tabRoutes, stackRoutes] = partition(routes, 'tabIcon');
 
 const navigationTheme = {
   ...DarkTheme,

@@ -4,7 +4,7 @@ import path from 'node:path';
 const PLURAL_SUFFIX = /_(zero|one|two|few|many|other)$/;
 
 /** Nested translations as { 'dotted.key': text }. */
-export function flattenCatalog(catalog, prefix = '') {
+function flattenCatalog(catalog, prefix = '') {
   return Object.fromEntries(
     Object.entries(catalog).flatMap(([name, value]) =>
       typeof value === 'string'

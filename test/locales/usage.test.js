@@ -1,9 +1,8 @@
-import { en } from '../../src/locales/en';
-import { flattenCatalog, removePluralSuffix } from './catalog.js';
+import { readCatalog, removePluralSuffix } from './catalog.js';
 import { listMentionedPatterns, listTranslatedPatterns, readSource } from './sourceKeys.js';
 
 const source = readSource('src');
-const keys = Object.keys(flattenCatalog(en)).map(removePluralSuffix);
+const keys = Object.keys(readCatalog('src/locales', 'en')).map(removePluralSuffix);
 
 test('every key that the app translates exists', () => {
   const missingKeys = listTranslatedPatterns(source).filter(

@@ -14,7 +14,7 @@ import { sizes, spacing } from '../../theme';
 import { useClubStore } from './useClub';
 
 /** The time of the last sync: "09:12" today, with the date before today. */
-export function useLastUpdatedText() {
+function useLastUpdatedText() {
   const { formatTime, formatDateTime } = useFormat();
   const lastSyncedAt = useClubStore((state) => state.lastSyncedAt);
   return isSameDay(lastSyncedAt, useNow())

@@ -8,7 +8,7 @@ import { getWeeklyLevels, listSkillChanges } from '../../../functions/domain/squ
 import { Card, ChipGroup, DividedList, EmptyState, ListRow, Row, Text } from '../../components';
 import { useIsPremium } from '../club/useClub';
 import { LockedCard } from '../premium/LockedCard';
-import { ChangePill } from '../squad/SquadRows';
+import { ChangePill } from '../report/ChangePill';
 import { HistoryChart } from './HistoryChart';
 
 function ChangeRow({ change }) {

@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getSkillCap, SKILLS } from '../../../functions/domain/skills.js';
 import { Card, Column, ProgressBar, Row, Text } from '../../components';
-import { ChangePill } from '../squad/SquadRows';
+import { ChangePill } from '../report/ChangePill';
 
 function SkillLine({ skill, level, delta, isKeySkill }) {
   const { t } = useTranslation();

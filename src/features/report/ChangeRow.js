@@ -1,26 +1,19 @@
-import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { Column, ListRow, Pill, Row, Text, Touchable } from '../../components';
-import { useFormat } from '../../hooks/useFormat';
+import { Column, ListRow, Row, Text, Touchable } from '../../components';
 import { spacing } from '../../theme';
-import { getChangeTone, useChangeText } from './useChangeText';
-
-/** "+1 passing", or "+2 over 3 weeks" when weeks were missed. */
-function ChangePill({ change, weekCount }) {
-  const { t } = useTranslation();
-  const { formatSigned } = useFormat();
-  const { formatChange } = useChangeText();
-  const label =
-    weekCount > 1
-      ? t('report.span', { delta: formatSigned(change.delta), count: weekCount })
-      : formatChange(change);
-  return <Pill tone={getChangeTone(change.delta)} label={label} />;
-}
+import { ChangePill } from './ChangePill';
+import { useChangeText } from './useChangeText';
 
 /** A senior or a junior with his `changes`. Several, or a span of weeks, get a line each below his name. */
 export function ChangeRow({ name, changes, weekCount, leading, onPress }) {
-  const { formatStep } = useChangeText();
-  const renderPill = (change) => <ChangePill change={change} weekCount={weekCount} />;
+  const { formatChange, formatStep } = useChangeText();
+  const renderPill = (change) => (
+    <ChangePill
+      delta={change.delta}
+      label={weekCount === 1 ? formatChange(change) : undefined}
+      weekCount={weekCount}
+    />
+  );
 
   if (changes.length === 1 && weekCount === 1) {
     const [change] = changes;

@@ -6,7 +6,6 @@ import { useTranslation } from 'react-i18next';
 import { Badge, Card, Column, Icon, Pill, Row, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { openRoute } from '../../navigation/openRoute';
-import { useLastUpdatedText } from '../club/SyncStatus';
 import { useClub } from '../club/useClub';
 import { PopHeadline } from './PopHeadline';
 import { useChangeText } from './useChangeText';
@@ -69,7 +68,7 @@ export function LatestTrainingCard({ alertCount = 0 }) {
   const navigation = useNavigation();
   const club = useClub();
   const report = useWeeklyReport(club.lastTrainingWeek);
-  const time = useLastUpdatedText();
+  const { formatShortDate } = useFormat();
   const note = alertCount > 0 ? t('report.latest.alerts', { count: alertCount }) : null;
 
   return (
@@ -79,7 +78,7 @@ export function LatestTrainingCard({ alertCount = 0 }) {
       title={t('report.latest.title')}
       accessory={
         <Text variant="caption" tone="secondary" align="right">
-          {t('report.latest.updated', { time })}
+          {formatShortDate(club.lastTrainingDate)}
         </Text>
       }
       onPress={() => openRoute(navigation, 'Training', { section: 'report' })}

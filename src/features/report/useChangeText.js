@@ -1,10 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useFormat } from '../../hooks/useFormat';
 
-export function getChangeTone(delta) {
-  return delta > 0 ? 'positive' : 'negative';
-}
-
 /** Texts for a change `{skill?, delta, level}`. A change without `skill` is a junior's. */
 export function useChangeText() {
   const { t } = useTranslation();

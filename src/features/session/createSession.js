@@ -27,11 +27,13 @@ export function createSession(services) {
       const { scope } = get();
       if (!scope) return;
       scope.close();
-      if (!hasExpired) {
-        await unregisterDevice(scope);
-        await scope.cache.clear();
-      }
-      await Promise.all([sessionStore.clearSession(), auth.signOut()]);
+      if (!hasExpired) await unregisterDevice(scope);
+      // A step that fails must not keep the others from running, or the user signed in.
+      await Promise.allSettled([
+        sessionStore.clearSession(),
+        auth.signOut(),
+        !hasExpired && scope.cache.clear(),
+      ]);
       set({ scope: null, hasExpired });
     }
 

@@ -168,6 +168,13 @@ describe('Sync', () => {
     expect(await readStorage()).not.toContain('Tomasz Wilk');
   });
 
+  test('a sign-out completes even if the cache cannot be erased', async () => {
+    const { session } = await renderApp();
+    AsyncStorage.multiRemove.mockRejectedValueOnce(new Error('disk I/O error'));
+    await act(() => session.getState().signOut());
+    expect(screen.getByTestId('sign-in-screen')).toBeVisible();
+  });
+
   test('a sync that ends after a sign-out stores nothing', async () => {
     let resolveSync;
     const { session } = await renderApp({

@@ -5,7 +5,7 @@ import { Row, Text } from '../../components';
 import { colors, getTint, radii, spacing, withAlpha } from '../../theme';
 
 const MAX_DIMMED_LEVEL = 5;
-const MAX_TINT_OPACITY = 0.24;
+const MAX_TINT_OPACITY = 0.2;
 
 /** A cell grows brighter with its level, unless a change colours it. */
 function getCellLook(level, delta) {

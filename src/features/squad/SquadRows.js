@@ -7,27 +7,18 @@ import { MAX_LEVEL } from '../../../functions/domain/skills.js';
 import { getSkillDeltas } from '../../../functions/domain/squad/skillHistory.js';
 import { getJuniorChange, getSkillChanges } from '../../../functions/domain/training/index.js';
 import { Badge, Pill, ProgressBar, Row, Text } from '../../components';
-import { useFormat } from '../../hooks/useFormat';
 import { useClub } from '../club/useClub';
 import { useMoneyFormat } from '../club/useMoneyFormat';
+import { ChangePill } from '../report/ChangePill';
+import { useChangeText } from '../report/useChangeText';
 import { PlayerCard } from './PlayerCard';
 
 /** A later pop is left to the player's own screen. */
 const MAX_BADGE_WEEKS = 4;
 
-/** A signed, coloured change. With `weekCount` above 1 it says how many weeks it covers. */
-export function ChangePill({ delta, skill, weekCount = 1 }) {
-  const { t } = useTranslation();
-  const signedDelta = useFormat().formatSigned(delta);
-  const change = skill
-    ? t('squad.skillChange', { delta: signedDelta, skill: t(`skills.inline.${skill}`) })
-    : signedDelta;
-  const label = weekCount > 1 ? t('squad.changeOverWeeks', { change, count: weekCount }) : change;
-  return <Pill label={label} tone={delta > 0 ? 'positive' : 'negative'} />;
-}
-
 function SeniorBadges({ player, nextPop, latest }) {
   const { t } = useTranslation();
+  const { formatChange } = useChangeText();
   const injuryWeeks = getInjuryWeeks(player.injuryDays);
   const changes = latest?.changes ?? [];
   const isPopNear =
@@ -35,7 +26,12 @@ function SeniorBadges({ player, nextPop, latest }) {
   return (
     <Row gap="xs" wrap style={styles.badges}>
       {changes.map(({ skill, delta }) => (
-        <ChangePill key={skill} skill={skill} delta={delta} weekCount={latest.weekCount} />
+        <ChangePill
+          key={skill}
+          delta={delta}
+          label={formatChange({ skill, delta })}
+          weekCount={latest.weekCount}
+        />
       ))}
       {injuryWeeks > 0 && (
         <Pill tone="warning" label={t('squad.injured', { count: injuryWeeks })} />

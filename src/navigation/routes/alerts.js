@@ -1,3 +1,0 @@
-import { AlertsScreen } from '../../screens/AlertsScreen';
-
-export const alertsRoutes = [{ name: 'Alerts', component: AlertsScreen }];
