@@ -51,5 +51,6 @@ export const {
   getHashSecret: () => hashSecret.value(),
   receiptVerifier: rejectingReceiptVerifier,
   pushSender: createPushSender(),
-  enqueueTask: (queueName, payload) => getFunctions().taskQueue(queueName).enqueue(payload),
+  enqueueTask: (queueName, payload, options) =>
+    getFunctions().taskQueue(queueName).enqueue(payload, options),
 });

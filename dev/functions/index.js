@@ -44,5 +44,6 @@ export const {
   getHashSecret: () => 'development-hash-secret',
   receiptVerifier: fakeReceiptVerifier,
   pushSender: createFakePushSender(getFirestore()),
-  enqueueTask: (queueName, payload) => getFunctions().taskQueue(queueName).enqueue(payload),
+  enqueueTask: (queueName, payload, options) =>
+    getFunctions().taskQueue(queueName).enqueue(payload, options),
 });

@@ -5,7 +5,10 @@ import { ANONYMOUS } from '../../dev/fakeGameServer/controlClient.js';
 import { createMarketControl } from '../../dev/fakeGameServer/market/controlClient.js';
 import { DAY_MS, MINUTE_MS } from '../../functions/domain/calendar.js';
 import { LIMITS } from '../../functions/domain/limits.js';
+import { PLAYER_CONCURRENCY } from '../../functions/src/alerts/checkAlerts.js';
+import { MAX_CONSECUTIVE_OUTAGE_COUNT } from '../../functions/src/alerts/circuitBreaker.js';
 import { PUSH_LEASE_MS } from '../../functions/src/alerts/delivery.js';
+import { readActiveFollows } from '../../functions/src/alerts/follows.js';
 import { createTestBackend } from './support/index.js';
 import { SMALL_CLUB } from './support/syncedClub.js';
 
@@ -40,6 +43,15 @@ function followPlayer(user, { playerId, playerName }, settings) {
     createdAt: clock.getNow(),
     ...settings,
   });
+}
+
+/** Follows `count` players whom the game does not know, all earlier than any other follow. */
+function followUnknownPlayers(user, count) {
+  return Promise.all(
+    range(1, count + 1).map((playerId) =>
+      followPlayer(user, { playerId, playerName: 'Retired Player' }, { createdAt: playerId }),
+    ),
+  );
 }
 
 async function createFollower(
@@ -164,6 +176,26 @@ test('a failed push is retried once by overlapping runs, without a second alert'
   assert.deepEqual(await readAlertTypes(user), ['price']);
 });
 
+test('a retry skips the devices that already have the push', async (context) => {
+  const user = await createFollower(await addListing({ askingPrice: 400_000 }));
+  const tabletToken = `${user.uid}-tablet`;
+  await backend.call(user, 'registerPushToken', {
+    token: tabletToken,
+    platform: 'ios',
+    language: 'en',
+  });
+  context.mock.method(pushSender, 'send', () => Promise.reject(new Error('Provider unavailable')), {
+    times: 1,
+  });
+  await runCheck();
+  clock.advance(PUSH_LEASE_MS);
+  await runCheck();
+  const pushCounts = [await readPushes(user), await pushSender.getMessages(tabletToken)].map(
+    ({ length }) => length,
+  );
+  assert.deepEqual(pushCounts, [1, 1]);
+});
+
 test('expired premium stops alerts, and a renewal resumes them on the kept follow', async () => {
   const user = await createFollower(await addListing({ askingPrice: 400_000 }));
   await backend.setPremium(user, clock.getNow() - 1);
@@ -196,11 +228,27 @@ test('a user whose currency has no rate gets no price alert', async () => {
 
 test('follows beyond the limit are not checked', async () => {
   const user = await createFollower(await addListing({ askingPrice: 400_000 }));
-  await Promise.all(
-    range(1, LIMITS.followCount + 1).map((playerId) =>
-      followPlayer(user, { playerId, playerName: 'Retired Player' }, { createdAt: playerId }),
-    ),
-  );
+  await followUnknownPlayers(user, LIMITS.followCount);
   await runCheck();
   assert.deepEqual(await readAlertTypes(user), []);
+});
+
+test('neither follows beyond the limit nor those of a lapsed user are read', async () => {
+  const listing = await addListing();
+  const [user, lapsedUser] = [await createFollower(listing), await createFollower(listing)];
+  await backend.setPremium(lapsedUser, 0);
+  await followUnknownPlayers(user, LIMITS.followCount);
+  const { readCount } = await backend.measureUsage(() => readActiveFollows(backend.dependencies));
+  assert.equal(readCount, 1 + LIMITS.followCount);
+});
+
+test('a run stops requesting players while the game refuses', async (context) => {
+  const maxRequestCount = MAX_CONSECUTIVE_OUTAGE_COUNT + PLAYER_CONCURRENCY;
+  await followUnknownPlayers(await createFollower(await addListing()), 2 * maxRequestCount);
+  await control.injectFailure(ANONYMOUS, { kind: 'challenge' });
+  context.after(() => control.clearFailures(ANONYMOUS));
+  await control.resetRequestStats(ANONYMOUS);
+  await runCheck();
+  const { requestCount } = await control.getRequestStats(ANONYMOUS);
+  assert.ok(requestCount <= maxRequestCount, `requestCount is ${requestCount}`);
 });

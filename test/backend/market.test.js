@@ -94,6 +94,17 @@ describe('searchMarket', () => {
     assert.ok(listings.every(({ trainer }) => trainer.skills.pace >= 12));
   });
 
+  test('a 500 from the trainer market keeps the previous copy', async () => {
+    const expected = await search(euroUser, { kind: 'trainers' });
+    backend.clock.advance(COPY_TTL_MS);
+    await backend.control.injectFailure(euroUser.teamId, {
+      kind: 'serverError',
+      path: '/transfer/trainer',
+    });
+    const { isAvailable, refreshedAt } = await search(euroUser, { kind: 'trainers' });
+    assert.deepEqual([isAvailable, refreshedAt], [true, expected.refreshedAt]);
+  });
+
   test('reports the trainer market as unavailable when the game rejects the request', async () => {
     await market.setTrainerMarketAvailable(false);
     const { isAvailable, listings } = await search(euroUser, { kind: 'trainers' });

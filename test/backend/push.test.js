@@ -25,6 +25,7 @@ let user;
 let otherUser;
 let sentPushes;
 let enqueuedTasks;
+let failingShardIndex;
 
 const pushSender = {
   async send({ token }, message) {
@@ -35,11 +36,17 @@ const pushSender = {
   },
 };
 
+/** Like Cloud Tasks, refuses a task id that it has seen. */
+async function enqueueTask(name, data, { id }) {
+  if (data.shardIndex === failingShardIndex) throw new Error('The queue is unavailable.');
+  if (enqueuedTasks.some((task) => task.id === id)) {
+    throw Object.assign(new Error(`Task ${id} exists.`), { code: 'functions/task-already-exists' });
+  }
+  enqueuedTasks.push({ name, data, id });
+}
+
 before(async () => {
-  backend = await createTestBackend({
-    pushSender,
-    enqueueTask: async (name, data) => enqueuedTasks.push({ name, data }),
-  });
+  backend = await createTestBackend({ pushSender, enqueueTask });
   [user, otherUser] = await Promise.all([
     backend.signIn({ template: 'newcomer' }),
     backend.signIn({ template: 'newcomer' }),
@@ -49,6 +56,7 @@ after(() => backend.close());
 beforeEach(() => {
   sentPushes = [];
   enqueuedTasks = [];
+  failingShardIndex = null;
 });
 afterEach(() => backend.firestore.recursiveDelete(getPushTokensRef(backend.firestore)));
 
@@ -71,8 +79,17 @@ function sendPricePush(recipient, overrides) {
   return sendPushToUser(backend.dependencies, recipient.uid, { ...PRICE_PUSH, ...overrides });
 }
 
-async function runWeeklySync() {
-  await backend.functions.weeklySync.run({});
+/** Registers enough devices for three tasks, and returns their tokens in order. */
+async function saveTokensOfThreeShards() {
+  const tokens = Array.from({ length: 2 * DEVICES_PER_TASK + 1 }, (_, index) => `phone-${index}`);
+  await Promise.all(
+    tokens.map((token) => savePushToken(backend.firestore, { token, uid: token, registeredAt: 0 })),
+  );
+  return tokens.sort();
+}
+
+async function runWeeklySync(scheduleTime = '2027-01-14T07:00:00Z') {
+  await backend.functions.weeklySync.run({ scheduleTime });
   await Promise.all(enqueuedTasks.map(({ name, data }) => backend.functions[name].run({ data })));
 }
 
@@ -172,7 +189,8 @@ describe('sendPushToUser', () => {
 
   test('reports a failed delivery and keeps its token', async () => {
     await Promise.all([registerToken(user, 'phone'), registerToken(user, UNREACHABLE_TOKEN)]);
-    assert.deepEqual(await sendPricePush(user), { sentCount: 1, failedCount: 1 });
+    const { sentDeviceIds, failedCount } = await sendPricePush(user);
+    assert.deepEqual([sentDeviceIds.length, failedCount], [1, 1]);
     assert.deepEqual(await readTokens(user), ['phone', UNREACHABLE_TOKEN]);
   });
 });
@@ -184,15 +202,27 @@ describe('weeklySync', () => {
   });
 
   test('reaches every device exactly once across several tasks', async () => {
-    const tokens = Array.from({ length: 2 * DEVICES_PER_TASK + 1 }, (_, index) => `phone-${index}`);
-    await Promise.all(
-      tokens.map((token) =>
-        savePushToken(backend.firestore, { token, uid: token, registeredAt: 0 }),
-      ),
-    );
+    const tokens = await saveTokensOfThreeShards();
     await runWeeklySync();
     assert.equal(enqueuedTasks.length, 3);
-    assert.deepEqual(sentPushes.map(({ token }) => token).sort(), tokens.sort());
+    assert.deepEqual(sentPushes.map(({ token }) => token).sort(), tokens);
+  });
+
+  test('a retry after a failed enqueue reaches every device exactly once', async () => {
+    assert.ok(backend.functions.weeklySync.__endpoint.scheduleTrigger.retryConfig.retryCount > 0);
+    const tokens = await saveTokensOfThreeShards();
+    failingShardIndex = 1;
+    await assert.rejects(runWeeklySync(), /queue is unavailable/);
+    failingShardIndex = null;
+    await runWeeklySync();
+    assert.deepEqual(sentPushes.map(({ token }) => token).sort(), tokens);
+  });
+
+  test("the next week's run is no duplicate", async () => {
+    await registerToken(user, 'phone');
+    await runWeeklySync();
+    await runWeeklySync('2027-01-21T07:00:00Z');
+    assert.equal(enqueuedTasks.length, 2);
   });
 
   test('sends a silent push, also to a user who turned training notifications off', async () => {

@@ -193,3 +193,8 @@ test('an abandoned backfill does not delay a new week', async () => {
     user.lastTrainingWeek + 1,
   );
 });
+
+test('sync is deployed with 512 MiB and the 90 s that the app waits', () => {
+  const { timeoutSeconds, availableMemoryMb } = backend.functions.sync.__endpoint;
+  assert.deepEqual([timeoutSeconds, availableMemoryMb], [90, 512]);
+});

@@ -1,7 +1,15 @@
 import assert from 'node:assert/strict';
 import { after, describe, test } from 'node:test';
+import { TASK_DEFERRAL_MS } from '../../functions/src/sync/backfill.js';
 import { assertErrorCode, createTestBackend } from './support/index.js';
 import { createSyncedClub, getHistory, SMALL_CLUB, syncOnce } from './support/syncedClub.js';
+
+const VALUE_SELECTORS_BY_PATH = {
+  '/trainer': ({ club }) => club.trainers,
+  '/team/': ({ club }) => club.matches,
+  '/training/formations': ({ club }) => club.trainingTypes,
+  '/training/players': ({ players }) => players[0].assignment,
+};
 
 const backend = await createTestBackend();
 const { control } = backend;
@@ -100,6 +108,17 @@ describe('sync under faults', { concurrency: 4 }, () => {
     );
   });
 
+  for (const [path, selectValue] of Object.entries(VALUE_SELECTORS_BY_PATH)) {
+    test(`a 500 from ${path} keeps the stored values and does not cost the week`, async () => {
+      const { user, synced, playerId } = await createSyncedClub(backend, { hasPlus: false });
+      await control.advanceWeek(user.teamId);
+      await control.injectFailure(user.teamId, { kind: 'serverError', path });
+      const response = await syncOnce(backend, user, synced.cursor);
+      assert.deepEqual(selectValue(response), selectValue(synced));
+      assert.equal(getHistory(response, playerId).at(-1).week, user.lastTrainingWeek + 1);
+    });
+  }
+
   test('a session that expires halfway resumes the backfill after a new login', async () => {
     const user = await backend.signIn(SMALL_CLUB);
     const { cursor } = await syncOnce(backend, user);
@@ -137,4 +156,16 @@ describe('sync under faults', { concurrency: 4 }, () => {
     assert.deepEqual(first.players, second.players);
     assert.deepEqual(listHistoryLengths(first, user), [6, 6, 6]);
   });
+});
+
+test('a deferred history is fetched by the first sync after the deferral', async () => {
+  const user = await backend.signIn(SMALL_CLUB);
+  const path = `/training/${user.players[0].id}/report`;
+  await control.injectFailure(user.teamId, { kind: 'truncatedJson', path });
+  await backend.syncFully(user);
+  await control.clearFailures(user.teamId);
+  assert.equal((await syncOnce(backend, user)).backfill, null);
+
+  backend.clock.advance(TASK_DEFERRAL_MS);
+  await assertRecovery(user, SMALL_CLUB.historyWeekCount);
 });

@@ -3,12 +3,13 @@ import mapValues from 'lodash/mapValues.js';
 import shuffle from 'lodash/shuffle.js';
 import pLimit from 'p-limit';
 import { getDueAlerts } from '../../domain/alerts/dueAlerts.js';
+import { createCircuitBreaker } from './circuitBreaker.js';
 import { fireAlert, readUndeliveredAlerts, retryPush } from './delivery.js';
 import { readActiveFollows } from './follows.js';
 import { trackListing } from './trackListing.js';
 
 // Above the game client's own limit, so that its requests go on while alerts are stored.
-const PLAYER_CONCURRENCY = 16;
+export const PLAYER_CONCURRENCY = 16;
 const ALERT_CONCURRENCY = 64;
 
 /** Prices cannot be compared or shown for a user whose currency has no known rate. */
@@ -22,6 +23,7 @@ export async function checkAlerts(dependencies) {
   const { logger, getNow } = dependencies;
   const limitPlayers = pLimit(PLAYER_CONCURRENCY);
   const limitAlerts = pLimit(ALERT_CONCURRENCY);
+  const circuitBreaker = createCircuitBreaker();
   const counts = { alertCount: 0, failureCount: 0 };
 
   /** Runs `action` on each item, so that one failure stops no other. */
@@ -37,7 +39,7 @@ export async function checkAlerts(dependencies) {
   }
 
   async function checkPlayer([playerId, followers]) {
-    const state = await trackListing(dependencies, playerId);
+    const state = await circuitBreaker.runUnlessOpen(() => trackListing(dependencies, playerId));
     if (!state) return;
     const candidates = followers.flatMap(({ user, follow }) =>
       getDueAlerts(follow, getStateForUser(state, user), getNow()).map((dueAlert) => ({
@@ -58,5 +60,9 @@ export async function checkAlerts(dependencies) {
   // In random order, so that runs that reach their timeout do not always skip the same players.
   const players = shuffle(Object.entries(followersByPlayerId));
   await runForEach(players, limitPlayers, checkPlayer);
-  logger.info('Checked followed players', { playerCount: players.length, ...counts });
+  logger.info('Checked followed players', {
+    playerCount: players.length,
+    isStoppedByOutage: circuitBreaker.isOpen(),
+    ...counts,
+  });
 }

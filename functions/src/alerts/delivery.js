@@ -7,6 +7,7 @@ import { sendPushToUser } from '../push/sendPush.js';
 
 // An alert has a `pushDueAt` until its push is delivered. Whoever sets it holds the push until then,
 // so a run that overlaps does not send it too, and a run that dies leaves it to the next one.
+// Meanwhile `deliveredDeviceIds` lists the devices that a retry skips.
 export const PUSH_LEASE_MS = 5 * MINUTE_MS;
 const MAX_PUSH_AGE_MS = HOUR_MS;
 const ALERT_RETENTION_MS = 30 * DAY_MS;
@@ -23,12 +24,12 @@ async function tryWrite(write, conflictStatus) {
 }
 
 function finishPush(ref) {
-  return ref.update({ pushDueAt: FieldValue.delete() });
+  return ref.update({ pushDueAt: FieldValue.delete(), deliveredDeviceIds: FieldValue.delete() });
 }
 
 async function pushAlert(dependencies, { user, ref, alert }) {
   const { symbol, rate } = user.currency;
-  const { failedCount } = await sendPushToUser(dependencies, user.id, {
+  const { sentDeviceIds, failedCount } = await sendPushToUser(dependencies, user.id, {
     kind: 'alerts',
     messageKey: `alerts.${alert.type}`,
     values: {
@@ -38,8 +39,13 @@ async function pushAlert(dependencies, { user, ref, alert }) {
     },
     target: { route: 'ListedPlayer', params: { playerId: alert.playerId } },
     collapseId: ref.id,
+    excludedDeviceIds: alert.deliveredDeviceIds,
   });
-  if (failedCount === 0) await finishPush(ref);
+  if (failedCount === 0) {
+    await finishPush(ref);
+  } else if (sentDeviceIds.length > 0) {
+    await ref.update({ deliveredDeviceIds: FieldValue.arrayUnion(...sentDeviceIds) });
+  }
 }
 
 /** Stores and pushes a due alert, unless it has fired before. Returns whether it fired now. */

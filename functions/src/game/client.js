@@ -54,21 +54,21 @@ export function createGameClient({
   retryDelayMs = DEFAULT_RETRY_DELAY_MS,
 }) {
   const http = createHttpClient({ baseUrl, clientKey, timeoutMs, retryDelayMs });
-  const queuesBySession = new Map();
+  const queuesByKey = new Map();
 
-  /** Overlapping calls of one session share a queue, which is dropped when it becomes idle. */
-  async function runQueued(gameSession, sendRequest) {
-    const queue = queuesBySession.get(gameSession) ?? {
+  /** Requests with the same `queueKey` share a queue, which is dropped when it becomes idle. */
+  async function runQueued(queueKey, sendRequest) {
+    const queue = queuesByKey.get(queueKey) ?? {
       limit: pLimit(MAX_CONCURRENT_REQUESTS),
       size: 0,
     };
-    queuesBySession.set(gameSession, queue);
+    queuesByKey.set(queueKey, queue);
     queue.size += 1;
     try {
       return await queue.limit(sendRequest);
     } finally {
       queue.size -= 1;
-      if (queue.size === 0) queuesBySession.delete(gameSession);
+      if (queue.size === 0) queuesByKey.delete(queueKey);
     }
   }
 
@@ -87,13 +87,16 @@ export function createGameClient({
     return cookies.join('; ');
   }
 
-  /** Returns a connection that reads with `gameSession`, or without a session if it is null. */
-  function connect(gameSession) {
+  /**
+   * Returns a connection that reads with `gameSession`, or without a session if it is null. All
+   * connections with the same `queueKey` share MAX_CONCURRENT_REQUESTS.
+   */
+  function connect(gameSession, queueKey = gameSession) {
     const headers = gameSession ? { Cookie: gameSession } : {};
 
     /** Returns the JSON body. `filter` becomes the query's `filter[...]` parameters. */
     async function get(path, filter) {
-      const response = await runQueued(gameSession, () =>
+      const response = await runQueued(queueKey, () =>
         http.get(path, { headers, params: { filter } }),
       ).catch((error) => Promise.reject(mapReadError(path, error)));
       return parseBody(path, response);
@@ -102,7 +105,8 @@ export function createGameClient({
     /** Returns the unparsed entries of the list under `listKey`, from all pages. */
     function getAllPages(path, listKey, { filter, maxPageCount = DEFAULT_MAX_PAGE_COUNT } = {}) {
       const pageSchema = z.object({ [listKey]: z.array(z.unknown()), total: z.number().nullish() });
-      return collectPages(maxPageCount, async (offset) => {
+      const limits = { maxPageCount, concurrency: MAX_CONCURRENT_REQUESTS };
+      return collectPages(limits, async (offset) => {
         const page = parseResponse(
           pageSchema,
           await get(path, { ...filter, limit: PAGE_SIZE, offset }),

@@ -4,6 +4,7 @@ export { fetchJuniorLevels, fetchJuniors, parseJuniors } from './juniors.js';
 export { fetchSquad, parseSquad } from './squad.js';
 export { fetchTrainers } from './trainers.js';
 export {
+  fetchLatestTraining,
   fetchPlayerHistory,
   fetchTeamTraining,
   parseTeamTraining,

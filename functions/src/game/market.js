@@ -9,14 +9,9 @@ import {
 
 /** At 200 entries a page, the market is read up to 30,000 listings. */
 const MAX_PAGE_COUNT = 150;
-// The game's answer to an unknown path is not known, so every failure of it counts as a rejection.
-const REJECTION_CODES = [
-  'not_found',
-  'plus_required',
-  'game_session_expired',
-  'game_unavailable',
-  'game_response_invalid',
-];
+// The game's answer to an unknown path is not known, so any of these can be a rejection of it.
+const REJECTION_CODES = ['not_found', 'plus_required', 'game_session_expired'];
+const OUTAGE_CODES = ['game_unavailable', 'game_response_invalid'];
 
 /** Fetches the open player listings. `rate` converts the session's currency to the base currency. */
 export async function fetchPlayerListings(game, rate) {
@@ -27,14 +22,18 @@ export async function fetchPlayerListings(game, rate) {
 }
 
 /**
- * Fetches the open trainer listings, or returns null if the game rejects the request.
+ * Fetches the open trainer listings, or returns null if the game rejects the request. If the
+ * request has worked before (`wasAvailable`), an outage is no rejection and is thrown.
  * UNVERIFIED: the path and the response shape are assumed by analogy with the player market.
  */
-export function fetchTrainerListings(game, rate) {
+export function fetchTrainerListings(game, { rate, wasAvailable }) {
   const request = game
     .getAllPages('/transfer/trainer', 'transfers')
     .then((entries) => parseTrainerEntries(entries, rate));
-  return catchErrorCodes(request, REJECTION_CODES);
+  return catchErrorCodes(
+    request,
+    wasAvailable ? REJECTION_CODES : [...REJECTION_CODES, ...OUTAGE_CODES],
+  );
 }
 
 /**

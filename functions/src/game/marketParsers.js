@@ -47,13 +47,9 @@ const transfersSchema = z.object({
   ),
 });
 
-/** Skips malformed and ended entries. If all are malformed, the shape has changed: that is an error. */
+/** Skips malformed and ended entries. */
 function parseOpenEntries(entrySchema, entries) {
-  const schema = createLenientListSchema(entrySchema).refine(
-    (parsedEntries) => parsedEntries.length > 0 || entries.length === 0,
-    `All ${entries.length} entries are malformed.`,
-  );
-  return parseResponse(schema, entries).filter(({ ended }) => !ended);
+  return parseResponse(createLenientListSchema(entrySchema), entries).filter(({ ended }) => !ended);
 }
 
 /** `{askingPrice, currentBid}` in the base currency. A bid of 0 is no bid. */

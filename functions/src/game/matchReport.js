@@ -55,16 +55,14 @@ const teamSchema = z
     score: z.int(),
     halfTimeScore: countSchema,
     stats: z.preprocess((stats) => stats ?? {}, statsSchema),
-    players: z.array(playerSchema.nullable().catch(null)).nullish(),
+    players: createLenientListSchema(playerSchema).nullish(),
   })
-  // A line-up that fails to parse as a whole must not be stored as a walkover.
-  .refine(({ players }) => !players?.length || players.some(Boolean), 'No player is readable')
   .transform(({ score, halfTimeScore, stats, players, ...team }) => ({
     ...team,
     ...stats,
     goals: score,
     halfTimeGoals: halfTimeScore,
-    players: (players ?? []).filter(Boolean),
+    players: players ?? [],
   }));
 
 const eventSchema = z
@@ -82,8 +80,7 @@ const eventSchema = z
     side: team,
     playerId: playerId ?? null,
     score: score ? { home: score[0], away: score[1] } : null,
-  }))
-  .refine((event) => event.type !== null);
+  }));
 
 const reportSchema = z.object({
   id: z.int(),
@@ -103,7 +100,8 @@ export function parseMatchReport(body) {
     throw new BackendError('not_found', `The match has no report: its state is "${state}".`);
   }
   const { id, date, home, away, events } = parseResponse(reportSchema, body);
-  return { id, kickoffAt: date, home, away, events: sortBy(events, 'minute') };
+  const knownEvents = (events ?? []).filter(({ type }) => type !== null);
+  return { id, kickoffAt: date, home, away, events: sortBy(knownEvents, 'minute') };
 }
 
 export async function fetchMatchReport(game, matchId) {

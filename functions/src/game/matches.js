@@ -30,6 +30,10 @@ function isJuniorMatch({ league: { type } }) {
   return type.code === JUNIOR_LEAGUE_CODE || /^junior/.test(type.name);
 }
 
+function getCompetition({ code, name }) {
+  return name === 'league' ? 'league' : (COMPETITION_BY_CODE[code] ?? 'other');
+}
+
 function toMatch({ id, home, away, score, league, round, time }, teamId) {
   const isHome = home.id === teamId;
   const opponent = isHome ? away : home;
@@ -39,7 +43,7 @@ function toMatch({ id, home, away, score, league, round, time }, teamId) {
     season: time.gameDay.season,
     week: time.gameDay.week,
     kickoffAt: time.time,
-    competition: COMPETITION_BY_CODE[league.type.code] ?? 'other',
+    competition: getCompetition(league.type),
     competitionName: league.name ?? '',
     round: round ?? null,
     isHome,

@@ -73,6 +73,10 @@ describe('parseMatches', () => {
     },
   );
 
+  test.each([1, 99])('reads the type name "league" as a league, also with code %i', (code) => {
+    expect(parseEntry({ league: { type: { code, name: 'league' } } }).competition).toBe('league');
+  });
+
   test('reads an unknown league type as another competition', () => {
     expect(parseEntry({ league: { type: { code: 99, name: 'new' } } }).competition).toBe('other');
   });
@@ -108,6 +112,11 @@ describe('parseMatchReport', () => {
     expect(parseMatchReport(createBody({ events })).events).toEqual([
       { minute: 3, type: 'goal', side: 'home', playerId: null, score: { home: 1, away: 0 } },
     ]);
+  });
+
+  test('accepts a report whose only event is unknown', () => {
+    const events = [{ minute: 4, type: 'streaker', team: 'home', score: null }];
+    expect(parseMatchReport(createBody({ events })).events).toEqual([]);
   });
 
   test('refuses a match in progress', () => {

@@ -1,7 +1,13 @@
+import { fetchMatches } from './matches.js';
 import { parseRoster } from './roster.js';
 import { zonedDateTimeSchema } from './schemas.js';
-import { parseTrainingReports } from './trainingReports.js';
-import { parseTrainingTypes } from './trainingSetup.js';
+import { fetchTrainers } from './trainers.js';
+import { fetchLatestTraining, parseTeamTraining, parseTrainingReports } from './trainingReports.js';
+import { fetchAssignments, parseTrainingTypes } from './trainingSetup.js';
+
+function createGameStub(body) {
+  return { get: async () => body, getAllPages: async (path, listKey) => body[listKey] };
+}
 
 test.each([
   ['2027-01-14 02:30:00.000000', '2027-01-14T01:30:00Z'],
@@ -28,4 +34,26 @@ test('a body without reports is an invalid response', () => {
   expect(() => parseTrainingReports({ error: 1 })).toThrow(
     expect.objectContaining({ code: 'game_response_invalid' }),
   );
+});
+
+test.each([
+  ['fixtures', (game) => fetchMatches(game, { teamId: 1, season: 80 }), { matches: ['corrupt'] }],
+  ['trainers', (game) => fetchTrainers(game, 1), { trainers: ['corrupt'] }],
+  ['assignments', fetchAssignments, { general: ['corrupt'], advanced: [] }],
+])('a list of %s that are all malformed is an invalid response', async (name, fetchList, body) => {
+  await expect(fetchList(createGameStub(body))).rejects.toMatchObject({
+    code: 'game_response_invalid',
+  });
+});
+
+test('a team training of players without reports is valid and has no week', () => {
+  expect(parseTeamTraining({ players: [{ id: 1, report: null }] }).week).toBeNull();
+});
+
+test('a latest training whose entries are all malformed holds no report', async () => {
+  expect(await fetchLatestTraining(createGameStub({ players: ['corrupt'] }), 1)).toEqual({
+    week: null,
+    date: null,
+    rowsByPlayerId: {},
+  });
 });

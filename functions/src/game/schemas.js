@@ -95,9 +95,16 @@ export function parseResponse(schema, body) {
   throw new BackendError('game_response_invalid', message);
 }
 
-/** A list schema that skips malformed entries, so that one of them does not fail the others. */
+/**
+ * A list schema that skips malformed entries, so that one of them does not fail the others. If all
+ * are malformed, the shape has changed and the list fails, so that it is not stored as empty.
+ */
 export function createLenientListSchema(entrySchema) {
   return z
     .array(entrySchema.nullable().catch(null))
+    .refine(
+      (entries) => entries.length === 0 || entries.some((entry) => entry !== null),
+      'All entries are malformed',
+    )
     .transform((entries) => entries.filter((entry) => entry !== null));
 }

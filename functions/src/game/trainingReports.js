@@ -29,8 +29,12 @@ const reportSchema = z.object({
   injury: injurySchema,
 });
 const playerReportsSchema = z.object({ reports: createLenientListSchema(reportSchema) });
-const teamReportSchema = z.object({
-  players: createLenientListSchema(z.object({ id: z.int(), report: reportSchema })),
+const teamEntriesSchema = createLenientListSchema(
+  z.object({ id: z.int(), report: reportSchema.nullish() }),
+).transform((entries) => entries.filter(({ report }) => report));
+const teamReportSchema = z.object({ players: teamEntriesSchema });
+const latestTeamReportSchema = z.object({
+  players: z.array(z.unknown()).pipe(teamEntriesSchema.catch([])),
 });
 
 /** A report of a departed player can hide his skills; it then gives no row, never levels of 0. */
@@ -59,12 +63,7 @@ export function parseTrainingReports(body, rate = null) {
   return sortBy(reports.filter(hasSkills), 'week').map((report) => toHistoryRow(report, rate));
 }
 
-/**
- * Parses the whole team's report of one training to `{week, date, rowsByPlayerId}`.
- * `week` and `date` are null if it holds no report.
- */
-export function parseTeamTraining(body, rate = null) {
-  const { players } = parseResponse(teamReportSchema, body);
+function toTeamTraining({ players }, rate) {
   const latestReport = maxBy(players, 'report.week')?.report;
   return {
     week: latestReport?.week ?? null,
@@ -77,7 +76,23 @@ export function parseTeamTraining(body, rate = null) {
   };
 }
 
-/** Fetches the training of `week`, by default the latest. Older weeks need the game's Plus. */
+/**
+ * Parses the whole team's report of one training to `{week, date, rowsByPlayerId}`.
+ * `week` and `date` are null if it holds no report.
+ */
+export function parseTeamTraining(body, rate = null) {
+  return toTeamTraining(parseResponse(teamReportSchema, body), rate);
+}
+
+/**
+ * Fetches the latest training. If all its entries are malformed, it reads as holding no report, so
+ * that the sync still stores the week's skills from the squad.
+ */
+export async function fetchLatestTraining(game, rate) {
+  return toTeamTraining(parseResponse(latestTeamReportSchema, await game.get('/training')), rate);
+}
+
+/** Fetches the training of an earlier `week`. It needs the game's Plus. */
 export async function fetchTeamTraining(game, { rate, week }) {
   return parseTeamTraining(await game.get('/training', { week }), rate);
 }

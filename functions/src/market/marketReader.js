@@ -44,8 +44,11 @@ async function fetchPlayerMarket(dependencies, { game, rate, week, previousCopy 
   };
 }
 
-async function fetchTrainerMarket(dependencies, { game, rate }) {
-  const listings = await fetchTrainerListings(game, rate);
+async function fetchTrainerMarket(dependencies, { game, rate, previousCopy }) {
+  const listings = await fetchTrainerListings(game, {
+    rate,
+    wasAvailable: previousCopy?.isAvailable,
+  });
   return { isAvailable: listings !== null, listings: listings ?? [] };
 }
 

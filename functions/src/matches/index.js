@@ -69,6 +69,8 @@ export function createMatchesFunctions(dependencies) {
       schema: gameRequestSchema.extend({
         matchIds: z.array(idSchema).max(MAX_WALKOVER_CHECK_COUNT),
       }),
+      // Each id can cost a game request, as a call of getMatchReport does.
+      getCallCost: ({ matchIds }) => Math.max(1, matchIds.length),
       handler: checkWalkovers,
     }),
   };

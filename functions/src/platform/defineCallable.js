@@ -29,16 +29,17 @@ async function authenticateUser({ firestore }, auth, { allowsMissingUser }) {
   return user;
 }
 
-async function connectToGame(dependencies, user, gameSession) {
+async function connectToGame(dependencies, { user, gameSession, callCost }) {
   const throttle = createThrottle(dependencies, {
     key: ['gameCalls', user.id],
     limit: GAME_CALLS_PER_MINUTE,
     windowMs: MINUTE_MS,
   });
-  if (!(await throttle.acquire())) {
+  if (!(await throttle.acquire(callCost))) {
     throw new BackendError('rate_limited', `The limit is ${GAME_CALLS_PER_MINUTE} calls a minute.`);
   }
-  return dependencies.gameClient.connect(gameSession);
+  // The caller chooses gameSession, so it cannot be the key of the concurrency limit.
+  return dependencies.gameClient.connect(gameSession, user.id);
 }
 
 /**
@@ -49,6 +50,7 @@ async function connectToGame(dependencies, user, gameSession) {
  * @param definition.schema A zod schema of the request; by default an empty object.
  * @param definition.isPublic Admits callers without a token; `user` is then null.
  * @param definition.allowsMissingUser Admits a token whose user document is gone.
+ * @param definition.getCallCost `(data) => number`, the calls that a request counts as; by default 1.
  * @param definition.options Options of `onCall`, such as `timeoutSeconds`.
  */
 export function defineCallable(dependencies, definition) {
@@ -61,7 +63,11 @@ export function defineCallable(dependencies, definition) {
       throw new BackendError('premium_required', 'This function needs active premium.');
     }
     const game = data.gameSession
-      ? await connectToGame(dependencies, user, data.gameSession)
+      ? await connectToGame(dependencies, {
+          user,
+          gameSession: data.gameSession,
+          callCost: definition.getCallCost?.(data) ?? 1,
+        })
       : null;
     return handler({ data, uid: auth?.uid, user, game, rawRequest });
   }

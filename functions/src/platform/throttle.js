@@ -19,9 +19,9 @@ export function createThrottle(dependencies, { key, limit, windowMs }) {
   }
 
   return {
-    /** Counts one attempt and returns whether it is within the limit. */
-    async acquire() {
-      await addToCount(1);
+    /** Counts `attemptCount` attempts and returns whether they are within the limit. */
+    async acquire(attemptCount = 1) {
+      await addToCount(attemptCount);
       return (await ref.get()).get('count') <= limit;
     },
     /** Takes back one counted attempt. */

@@ -19,6 +19,8 @@ const WEEKLY_SCHEDULE = {
   schedule: `0 ${TRAINING_READY_HOUR_UTC} * * THU`,
   timeZone: 'UTC',
   timeoutSeconds: 540,
+  retryCount: 3,
+  minBackoffSeconds: 60,
 };
 
 const QUEUE_OPTIONS = {
@@ -48,7 +50,9 @@ export function createPushFunctions(dependencies) {
         return {};
       },
     }),
-    weeklySync: onSchedule(WEEKLY_SCHEDULE, () => enqueueSyncPushes(dependencies)),
+    weeklySync: onSchedule(WEEKLY_SCHEDULE, ({ scheduleTime }) =>
+      enqueueSyncPushes(dependencies, scheduleTime),
+    ),
     sendSyncPushes: onTaskDispatched(QUEUE_OPTIONS, ({ data }) =>
       sendSyncPushesToShard(dependencies, data),
     ),

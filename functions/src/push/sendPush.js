@@ -1,4 +1,3 @@
-import countBy from 'lodash/countBy.js';
 import { readUser } from '../platform/index.js';
 import { translatePush } from './texts.js';
 import { deletePushToken, readPushTokensOfUser } from './tokens.js';
@@ -20,9 +19,8 @@ export async function sendPushToDevice({ firestore, pushSender, logger }, device
   }
 }
 
-export function countOutcomes(outcomes) {
-  const { sent = 0, failed = 0 } = countBy(outcomes);
-  return { sentCount: sent, failedCount: failed };
+export function countFailures(outcomes) {
+  return outcomes.filter((outcome) => outcome === 'failed').length;
 }
 
 /**
@@ -31,17 +29,20 @@ export function countOutcomes(outcomes) {
  * @param push.messageKey A key of ./locales with a `title` and a `body`, which interpolate `values`.
  * @param push.target `{route, params?}`: the screen that a tap opens.
  * @param push.collapseId A later push with the same id replaces this one on the device.
- * @returns `{sentCount, failedCount}`, in devices. A failed push is worth a retry.
+ * @param push.excludedDeviceIds Devices to skip, such as the `sentDeviceIds` of an earlier attempt.
+ * @returns `{sentDeviceIds, failedCount}`. A push that failed on a device is worth a retry.
  */
 export async function sendPushToUser(
   dependencies,
   uid,
-  { kind, messageKey, values, target, collapseId },
+  { kind, messageKey, values, target, collapseId, excludedDeviceIds = [] },
 ) {
   const user = await readUser(dependencies.firestore, uid);
-  if (!user?.notifications[kind]) return countOutcomes([]);
+  if (!user?.notifications[kind]) return { sentDeviceIds: [], failedCount: 0 };
 
-  const documents = await readPushTokensOfUser(dependencies.firestore, uid);
+  const documents = (await readPushTokensOfUser(dependencies.firestore, uid)).filter(
+    ({ id }) => !excludedDeviceIds.includes(id),
+  );
   const outcomes = await Promise.all(
     documents.map(async (document) => {
       const device = document.data();
@@ -57,5 +58,8 @@ export async function sendPushToUser(
       });
     }),
   );
-  return countOutcomes(outcomes);
+  return {
+    sentDeviceIds: documents.filter((_, index) => outcomes[index] === 'sent').map(({ id }) => id),
+    failedCount: countFailures(outcomes),
+  };
 }

@@ -1,11 +1,14 @@
 import mapValues from 'lodash/mapValues.js';
+import partition from 'lodash/partition.js';
 import uniq from 'lodash/uniq.js';
+import { HOUR_MS } from '../../domain/calendar.js';
 import { fetchJuniorLevels, fetchPlayerHistory, fetchTeamTraining } from '../game/index.js';
 import { catchErrorCodes } from '../platform/index.js';
 import { getTaskKey } from './backfillPlan.js';
 import { addJuniorRows, addPlayerRows } from './records.js';
 
 export const BACKFILL_BATCH_SIZE = 16;
+export const TASK_DEFERRAL_MS = 6 * HOUR_MS;
 const MAX_FAILURE_COUNT = 5;
 const NO_DATA_CODES = ['plus_required', 'not_found'];
 
@@ -32,30 +35,43 @@ async function runTask(game, task, rate) {
   }
 }
 
-/** Moves a failed task to the end, and gives it up in time, so that it cannot block the others. */
-function getRemainingTasks(tasks, results) {
+/**
+ * Returns the state's task fields after a batch. A failed task moves to the end, and is deferred
+ * from its MAX_FAILURE_COUNT-th failure on, so that it cannot block the others.
+ */
+function getRemainingTasks({ backfillTasks, deferredTasks }, results, now) {
   const attemptedKeys = new Set(results.map(({ task }) => getTaskKey(task)));
-  const retriedTasks = results
+  const isUnattempted = (task) => !attemptedKeys.has(getTaskKey(task));
+  const failedTasks = results
     .filter(({ error }) => error)
     .map(({ task, error }) => ({
       ...task,
       failureCount: task.failureCount + (error.code === 'game_session_expired' ? 0 : 1),
-    }))
-    .filter(({ failureCount }) => failureCount < MAX_FAILURE_COUNT);
-  return [...tasks.filter((task) => !attemptedKeys.has(getTaskKey(task))), ...retriedTasks];
+    }));
+  const [retriedTasks, exhaustedTasks] = partition(
+    failedTasks,
+    ({ failureCount }) => failureCount < MAX_FAILURE_COUNT,
+  );
+  return {
+    backfillTasks: [...backfillTasks.filter(isUnattempted), ...retriedTasks],
+    deferredTasks: [
+      ...deferredTasks.filter(isUnattempted),
+      ...exhaustedTasks.map((task) => ({ ...task, retryAt: now + TASK_DEFERRAL_MS })),
+    ],
+  };
 }
 
 function listIds(results, kind) {
   return uniq(results.flatMap(({ rows }) => Object.keys(rows[kind] ?? {})));
 }
 
-function applyResults({ state, players, juniors }, results) {
+function applyResults({ state, players, juniors }, results, now) {
   const collectRows = (kind, id) =>
     results
       .flatMap(({ rows }) => rows[kind]?.[id] ?? [])
       .filter(({ week }) => week <= state.club.lastTrainingWeek);
   return {
-    state: { backfillTasks: getRemainingTasks(state.backfillTasks, results) },
+    state: getRemainingTasks(state, results, now),
     players: [...players.values()].map((player) =>
       addPlayerRows(player, collectRows('players', player.id)),
     ),
@@ -69,14 +85,14 @@ function applyResults({ state, players, juniors }, results) {
  * Runs the next batch of backfill tasks and returns the new state. What succeeded is stored even if
  * the call then fails. An unreadable response does not fail it, and is retried in a later batch.
  */
-export async function runBackfillBatch(store, game, state) {
+export async function runBackfillBatch({ getNow }, { store, game, state }) {
   const tasks = state.backfillTasks.slice(0, BACKFILL_BATCH_SIZE);
   const results = await Promise.all(
     tasks.map((task) => runTask(game, task, state.club.currency.rate)),
   );
   const nextState = await store.update(
     () => ({ players: listIds(results, 'players'), juniors: listIds(results, 'juniors') }),
-    (stored) => applyResults(stored, results),
+    (stored) => applyResults(stored, results, getNow()),
   );
   const failure = results.find(({ error }) => error && error.code !== 'game_response_invalid');
   if (failure) throw failure.error;

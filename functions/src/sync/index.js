@@ -9,6 +9,9 @@ import { createSyncStore } from './store.js';
 /** A call within this time of the last continues the backfill; a later one refreshes the club first. */
 const BACKFILL_CONTINUATION_MS = 2 * MINUTE_MS;
 
+// The app waits 90 s for a sync.
+const OPTIONS = { timeoutSeconds: 90, memory: '512MiB' };
+
 const requestSchema = z.object({
   gameSession: gameSessionSchema,
   cursor: z.object({ version: z.int().min(0), backfillUntil: z.number().nullish() }).nullish(),
@@ -47,7 +50,7 @@ async function syncClub(dependencies, { data: { cursor }, user, game }) {
   const continuesBackfill =
     cursor?.backfillUntil > getNow() && storedState.backfillTasks.length > 0;
   const state = continuesBackfill
-    ? await runBackfillBatch(store, game, storedState)
+    ? await runBackfillBatch(dependencies, { store, game, state: storedState })
     : await refreshClub(dependencies, { store, game, current, state: storedState });
 
   const backfill = getBackfillProgress(state);
@@ -66,6 +69,7 @@ export function createSyncFunctions(dependencies) {
   return {
     sync: defineCallable(dependencies, {
       schema: requestSchema,
+      options: OPTIONS,
       handler: (request) => syncClub(dependencies, request),
     }),
   };

@@ -8,14 +8,19 @@ import { POSITIONS } from '../../domain/positions.js';
 import {
   fetchAssignments,
   fetchJuniors,
+  fetchLatestTraining,
   fetchMatches,
   fetchSquad,
-  fetchTeamTraining,
   fetchTrainers,
   fetchTrainingTypes,
 } from '../game/index.js';
 
-const UNREADABLE_RESPONSE_CODES = ['game_response_invalid', 'not_found', 'plus_required'];
+const TOLERATED_ERROR_CODES = [
+  'game_unavailable',
+  'game_response_invalid',
+  'not_found',
+  'plus_required',
+];
 const EMPTY_CLUB = {
   trainingTypes: Object.fromEntries(POSITIONS.map((position) => [position, null])),
   trainers: [],
@@ -38,20 +43,21 @@ function getTrainingSchedule(today, training) {
 
 /**
  * Fetches the club as it is now. Returns `{club, squad, academy, assignments, trainingRows}`.
- * Without the game's Plus an unsynced week is lost, so an unreadable response that the snapshots do
- * not need keeps its value from `storedClub` and does not fail the sync.
+ * Without the game's Plus an unsynced week is lost, so a failed request that the snapshots do not
+ * need does not fail the sync: a club field keeps its value from `storedClub`, and `assignments` is null.
  */
 export async function observeClub({ logger }, game, { current, storedClub }) {
   const { gameUserId, isReadOnly, ...clubStatus } = current;
   const { teamId, today, currency } = current;
+  const fallbacks = { ...(storedClub ?? EMPTY_CLUB), assignments: null };
 
-  async function keepIfUnreadable(field, request) {
+  async function fallBackOnFailure(field, request) {
     try {
       return await request;
     } catch (error) {
-      if (!UNREADABLE_RESPONSE_CODES.includes(error.code)) throw error;
-      logger.warn(`Kept the stored value of club.${field}`, { reason: error.message });
-      return (storedClub ?? EMPTY_CLUB)[field];
+      if (!TOLERATED_ERROR_CODES.includes(error.code)) throw error;
+      logger.warn(`Kept the stored value of ${field}`, { reason: error.message });
+      return fallbacks[field];
     }
   }
 
@@ -59,11 +65,11 @@ export async function observeClub({ logger }, game, { current, storedClub }) {
     await Promise.all([
       fetchSquad(game, current),
       fetchJuniors(game),
-      fetchTeamTraining(game, { rate: currency.rate }),
-      fetchAssignments(game),
-      keepIfUnreadable('matches', fetchMatches(game, { teamId, season: today.season })),
-      keepIfUnreadable('trainingTypes', fetchTrainingTypes(game)),
-      keepIfUnreadable('trainers', fetchTrainers(game, currency.rate)),
+      fetchLatestTraining(game, currency.rate),
+      fallBackOnFailure('assignments', fetchAssignments(game)),
+      fallBackOnFailure('matches', fetchMatches(game, { teamId, season: today.season })),
+      fallBackOnFailure('trainingTypes', fetchTrainingTypes(game)),
+      fallBackOnFailure('trainers', fetchTrainers(game, currency.rate)),
     ]);
 
   return {

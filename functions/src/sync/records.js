@@ -26,7 +26,10 @@ function createProfileRow({ skills, form, value, injuryDays }, week) {
   return { week, skills, form, value, injuryDays };
 }
 
-/** Returns the record of a current player, given his stored record, if any. */
+/**
+ * Returns the record of a current player, given his stored record, if any. If `assignments` is null,
+ * he keeps his stored assignment.
+ */
 export function updatePlayer(storedPlayer, profile, { club, assignments, trainingRows }) {
   const week = club.lastTrainingWeek;
   const player = {
@@ -36,7 +39,7 @@ export function updatePlayer(storedPlayer, profile, { club, assignments, trainin
     ...storedPlayer,
     ...profile,
     isFormer: false,
-    assignment: assignments[profile.id] ?? null,
+    assignment: (assignments ? assignments[profile.id] : storedPlayer?.assignment) ?? null,
   };
   const lastStoredWeek = decodeHistory(player.encodedHistory).at(-1)?.week;
   if (storedPlayer?.isFormer) {

@@ -2,7 +2,7 @@ import { createHash } from 'node:crypto';
 import isEqual from 'lodash/isEqual.js';
 import union from 'lodash/union.js';
 import { applyObservation } from './applyObservation.js';
-import { planBackfill } from './backfillPlan.js';
+import { listDueDeferredTasks, planBackfill } from './backfillPlan.js';
 import { observeClub } from './observeClub.js';
 
 const NO_RECORDS = { players: [], juniors: [] };
@@ -31,8 +31,11 @@ export async function refreshClub(dependencies, { store, game, current, state: i
   const { club, squad, academy } = observation;
   const squadDigest = computeSquadDigest(observation);
   const isSquadStored = (state) => state.squadDigest === squadDigest;
-  const isStored = (state) => isSquadStored(state) && isEqual(state.club, club);
-  if (isStored(initialState)) return initialState;
+  const isUpToDate = (state) =>
+    isSquadStored(state) &&
+    isEqual(state.club, club) &&
+    listDueDeferredTasks(state, observedAt).length === 0;
+  if (isUpToDate(initialState)) return initialState;
 
   function selectIds(state) {
     if (isSquadStored(state)) return NO_RECORDS;
@@ -44,8 +47,13 @@ export async function refreshClub(dependencies, { store, game, current, state: i
 
   function computeChange(stored) {
     // An overlapping call may have stored this observation, or a later one.
-    if (isStored(stored.state) || stored.state.observedAt > observedAt) return null;
-    const state = { club, squadDigest, observedAt, ...planBackfill(stored.state, observation) };
+    if (isUpToDate(stored.state) || stored.state.observedAt > observedAt) return null;
+    const state = {
+      club,
+      squadDigest,
+      observedAt,
+      ...planBackfill(stored.state, observation, observedAt),
+    };
     if (isSquadStored(stored.state)) return { state, ...NO_RECORDS };
     const { players, juniors } = applyObservation(stored, observation);
     const memberIds = { players: listCurrentIds(players), juniors: listCurrentIds(juniors) };

@@ -16,7 +16,12 @@ const INITIAL_STATE = {
   memberIds: { players: [], juniors: [] },
   backfillTasks: [],
   backfillTotalCount: 0,
+  deferredTasks: [],
 };
+
+function toState(snapshot) {
+  return { ...INITIAL_STATE, ...snapshot.data() };
+}
 
 function toRecord(snapshot) {
   const { version, ...record } = snapshot.data();
@@ -35,7 +40,7 @@ export function createSyncStore(firestore, uid) {
   const getRecordRef = (kind, id) => getCollection(kind).doc(String(id));
 
   async function readState() {
-    return (await stateRef.get()).data() ?? INITIAL_STATE;
+    return toState(await stateRef.get());
   }
 
   async function readChangedRecords(kind, sinceVersion) {
@@ -68,7 +73,7 @@ export function createSyncStore(firestore, uid) {
     return firestore.runTransaction(async (transaction) => {
       const [user, stateSnapshot] = await transaction.getAll(userRef, stateRef);
       if (!user.exists) throw new BackendError('unauthenticated', 'The account has been deleted.');
-      const state = stateSnapshot.data() ?? INITIAL_STATE;
+      const state = toState(stateSnapshot);
       const { players, juniors } = await readRecords(selectIds(state), transaction);
       const stored = { state, players: indexById(players), juniors: indexById(juniors) };
       const change = computeChange(stored);
