@@ -9,7 +9,7 @@ export const TRAINING_READY_HOUR_UTC = 7;
 const SYNC_REMINDER_COUNT = 3;
 
 /** The time from which the club's next training can be synced. */
-export function getNextTrainingTime(club) {
+function getNextTrainingTime(club) {
   return Date.parse(club.nextTrainingDate) + TRAINING_READY_HOUR_UTC * HOUR_MS;
 }
 

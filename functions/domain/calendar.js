@@ -5,6 +5,12 @@ export const DAYS_PER_WEEK = 7;
 export const WEEK_MS = DAYS_PER_WEEK * DAY_MS;
 export const WEEKS_PER_SEASON = 13;
 
+/** A game day starts at about 05:00 UTC. */
+export const GAME_DAY_START_MS = 5 * HOUR_MS;
+
+/** Every player and junior is at least this old. */
+export const YOUNGEST_AGE = 16;
+
 /** Index of Thursday in a game week, which starts on Saturday with index 0. */
 export const TRAINING_DAY = 5;
 

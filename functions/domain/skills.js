@@ -10,6 +10,9 @@ export const SKILLS = [
   'striker',
 ];
 
+/** The skills whose growth depends on talent, age and level. */
+export const TALENT_SKILLS = SKILLS.filter((skill) => skill !== 'stamina');
+
 export const MAX_LEVEL = 18;
 const MAX_STAMINA_LEVEL = 11;
 

@@ -5,8 +5,7 @@ import {
   extractCommunityPops,
   forecastPlayer,
 } from '../../functions/domain/forecast/index.js';
-import { MAX_LEVEL } from '../../functions/domain/skills.js';
-import { SCORED_SKILLS } from './origins.js';
+import { MAX_LEVEL, TALENT_SKILLS } from '../../functions/domain/skills.js';
 
 // A method maps all players to `(origin) => (skill) => {weeksUntilPop, getLevel(weeks)}`.
 
@@ -78,7 +77,7 @@ function getRawCommunityMedian(intervals, age, level) {
 /** Both formulas fed with calendar intervals, whatever the training was. */
 function createRawIntervalMethod(players) {
   const getIntervals = createCommunityLookup(players, (history) =>
-    SCORED_SKILLS.flatMap((skill) => getRawIntervals(history, skill)),
+    TALENT_SKILLS.flatMap((skill) => getRawIntervals(history, skill)),
   );
   return (origin) => {
     const { history, week } = origin;

@@ -1,12 +1,11 @@
 import { WEEKS_PER_SEASON } from '../../functions/domain/calendar.js';
 import { AGEING_AGE, PROJECTION_WEEKS } from '../../functions/domain/forecast/index.js';
-import { MAX_LEVEL, SKILLS } from '../../functions/domain/skills.js';
+import { MAX_LEVEL, TALENT_SKILLS } from '../../functions/domain/skills.js';
 
 /** Four weeks after the game introduced advanced and formation training. */
 const FIRST_ORIGIN_WEEK = 997;
 
 export const HORIZONS = [WEEKS_PER_SEASON, 2 * WEEKS_PER_SEASON];
-export const SCORED_SKILLS = SKILLS.filter((skill) => skill !== 'stamina');
 
 function isAssignmentKept(row, laterRows, endWeek) {
   return laterRows.every(
@@ -39,7 +38,7 @@ function getSkillOutcomes(row, laterRows) {
   const keptAssignments = HORIZONS.map((weeks) =>
     isAssignmentKept(row, laterRows, row.week + weeks),
   );
-  return SCORED_SKILLS.filter((skill) => isTrainable(row, skill)).map((skill) => {
+  return TALENT_SKILLS.filter((skill) => isTrainable(row, skill)).map((skill) => {
     const isSelected = row.trainingKind === 'advanced' && row.trainedSkill === skill;
     return {
       skill,

@@ -3,6 +3,7 @@ import clamp from 'lodash/clamp.js';
 import meanBy from 'lodash/meanBy.js';
 import times from 'lodash/times.js';
 import { createRandom } from '../../dev/fakeGameServer/random.js';
+import { DEFAULT_TALENT } from '../../functions/domain/forecast/costCurve.js';
 import { MAX_LEVEL } from '../../functions/domain/skills.js';
 import { fitJuniorLevels, getFittedLevel } from '../../functions/domain/talent/juniorFit.js';
 import { estimateJuniorTalent, roundLevel } from '../../functions/domain/talent/juniorTalent.js';
@@ -15,7 +16,6 @@ const GRADUATION_WEEK = 28;
 const TALENT_RANGE = [3, 9];
 const START_LEVEL_RANGE = [2, 7];
 const MAX_COACH_ERROR = 2;
-const TYPICAL_TALENT = 5;
 
 function simulateJunior(random, observedWeekCount) {
   const talent = random.getFloat(...TALENT_RANGE);
@@ -53,7 +53,7 @@ function measureErrors(observedWeekCount) {
     weeks: observedWeekCount,
     estimated: formatShare(cases.length, JUNIOR_COUNT),
     'talent error': formatError('talent', ({ estimate }) => estimate.talent),
-    'constant talent': formatError('talent', () => TYPICAL_TALENT),
+    'constant talent': formatError('talent', () => DEFAULT_TALENT),
     'in range': formatShare(coveredCases.length, cases.length),
     'level error': formatError('graduationLevel', ({ estimate }) => estimate.graduation.level),
     'plain line': formatError('graduationLevel', ({ history }) =>

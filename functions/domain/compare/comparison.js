@@ -1,4 +1,4 @@
-import { SKILLS } from '../skills.js';
+import { SKILLS, TALENT_SKILLS } from '../skills.js';
 
 export const MIN_COMPARED_COUNT = 2;
 export const MAX_COMPARED_COUNT = 4;
@@ -27,5 +27,5 @@ export function markBestValues(values, { isLowerBetter = false } = {}) {
 export function getRadarSkills(kind, records) {
   if (kind === 'trainers') return SKILLS;
   const hasGoalkeeper = records.some(({ skills }) => skills.keeper >= MIN_GOALKEEPER_LEVEL);
-  return SKILLS.filter((skill) => skill !== 'stamina' && (hasGoalkeeper || skill !== 'keeper'));
+  return TALENT_SKILLS.filter((skill) => hasGoalkeeper || skill !== 'keeper');
 }

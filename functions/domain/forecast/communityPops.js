@@ -3,12 +3,12 @@ import sortBy from 'lodash/sortBy.js';
 import { getAgeAtWeek } from '../calendar.js';
 import { SKILLS } from '../skills.js';
 import { fitJuniorLevels } from '../talent/juniorFit.js';
+import { WORST_JUNIOR_TALENT } from '../talent/scale.js';
 import { AGEING_AGE } from './costCurve.js';
-import { analyseSkillHistory, fillMissingAges } from './skillHistory.js';
+import { analyzeSkillHistory, fillMissingAges } from './skillHistory.js';
 import { getIntervalTalent, isPopMeasurable } from './talent.js';
 
 const JUNIOR_OBSERVATION_COUNT = 8;
-const SLOWEST_JUNIOR_WEEKS = 30;
 
 function isIntervalComplete(pop) {
   return isPopMeasurable(pop) && pop.interval.unobservedWeeks === 0 && pop.age < AGEING_AGE;
@@ -20,7 +20,7 @@ function isIntervalComplete(pop) {
  */
 export function extractCommunityPops(history) {
   const rows = fillMissingAges(history);
-  const pops = SKILLS.flatMap((skill) => analyseSkillHistory(rows, skill).pops);
+  const pops = SKILLS.flatMap((skill) => analyzeSkillHistory(rows, skill).pops);
   return sortBy(pops.filter(isIntervalComplete), 'week').map((pop) => ({
     skill: pop.skill,
     fromLevel: pop.fromLevel,
@@ -42,7 +42,7 @@ export function extractJuniorCommunityPops(junior) {
   if (history.length < JUNIOR_OBSERVATION_COUNT) return [];
   const { week } = history[history.length - 1];
   const fit = fitJuniorLevels(history);
-  const weeksPerLevel = round(Math.min(fit.weeksPerLevel ?? Infinity, SLOWEST_JUNIOR_WEEKS), 2);
+  const weeksPerLevel = round(Math.min(fit.weeksPerLevel ?? Infinity, WORST_JUNIOR_TALENT), 2);
   return [
     {
       skill: 'junior',

@@ -3,12 +3,12 @@ import countBy from 'lodash/countBy.js';
 import range from 'lodash/range.js';
 import round from 'lodash/round.js';
 import sum from 'lodash/sum.js';
+import { YOUNGEST_AGE } from '../calendar.js';
 import { MAX_LEVEL } from '../skills.js';
 import { AGEING_AGE } from './costCurve.js';
 
 export const MINIMUM_COMMUNITY_SAMPLES = 20;
 
-const MINIMUM_AGE = 16;
 const SEARCH_RADII = [0, 1, 2];
 const LAST_CELL_AGE = AGEING_AGE - 1 + Math.max(...SEARCH_RADII);
 const JUNIOR_RANGE_QUANTILES = { low: 0.1, high: 0.9 };
@@ -24,7 +24,7 @@ function getCellKey(age, level) {
 function getGroupKey(pop) {
   if (pop.isJunior) return 'junior';
   if (pop.skill === 'stamina') return 'stamina';
-  return getCellKey(clamp(pop.age, MINIMUM_AGE, AGEING_AGE - 1), pop.fromLevel);
+  return getCellKey(clamp(pop.age, YOUNGEST_AGE, AGEING_AGE - 1), pop.fromLevel);
 }
 
 function getBinIndex(talent) {
@@ -107,7 +107,7 @@ export function buildTableFromCounts(counts) {
 
   const cells = {};
   const cellKeys = [];
-  for (const age of range(MINIMUM_AGE, LAST_CELL_AGE + 1)) {
+  for (const age of range(YOUNGEST_AGE, LAST_CELL_AGE + 1)) {
     for (const level of range(MAX_LEVEL)) {
       const entry = getCellEntry(binsByGroup, age, level);
       if (entry) cells[getCellKey(age, level)] = entry;

@@ -1,9 +1,8 @@
-import { WEEKS_PER_SEASON, getSeasonWeek } from '../calendar.js';
+import { WEEKS_PER_SEASON, YOUNGEST_AGE, getSeasonWeek } from '../calendar.js';
 import { getSkillCap } from '../skills.js';
 
 // The cost curve is the community estimate of terri0n/sokker. docs/forecast.md explains it.
 const BASE_WEEKS = 0.47;
-const BASE_AGE = 16;
 const LEVEL_GROWTH = 1.094;
 const AGE_GROWTH = 1.094;
 const PACE_AGE_GROWTH = 1.1;
@@ -21,10 +20,14 @@ const LEVEL_OFFSETS = {
 export const DEFAULT_TALENT = 5;
 
 /** Stamina ignores talent, age and level, so its "talent" is plain weeks per pop. */
-export const DEFAULT_STAMINA_WEEKS = 10;
+const DEFAULT_STAMINA_WEEKS = 10;
 
 /** From this age skills can drop, which hides part of the training received. */
 export const AGEING_AGE = 28;
+
+export function getDefaultTalent(skill) {
+  return skill === 'stamina' ? DEFAULT_STAMINA_WEEKS : DEFAULT_TALENT;
+}
 
 /** Full weeks that a 16-year-old of talent 1 needs to leave `level`. */
 export function getLevelCost(skill, level) {
@@ -34,7 +37,7 @@ export function getLevelCost(skill, level) {
 /** How many times longer a level takes at `age` than at 16. */
 export function getAgeFactor(skill, age) {
   if (skill === 'stamina') return 1;
-  return (skill === 'pace' ? PACE_AGE_GROWTH : AGE_GROWTH) ** (age - BASE_AGE);
+  return (skill === 'pace' ? PACE_AGE_GROWTH : AGE_GROWTH) ** (age - YOUNGEST_AGE);
 }
 
 /** Weeks of advanced training at full intensity that a player needs to leave `level`. */

@@ -1,7 +1,8 @@
 import orderBy from 'lodash/orderBy.js';
-import { DEFAULT_STAMINA_WEEKS, DEFAULT_TALENT, getFullWeeksPerLevel } from './costCurve.js';
+import { TALENT_SKILLS } from '../skills.js';
+import { getDefaultTalent, getFullWeeksPerLevel } from './costCurve.js';
 import { roundWeeksPerPop } from './projection.js';
-import { TALENT_SKILLS, isPopMeasurable } from './talent.js';
+import { isPopMeasurable } from './talent.js';
 
 /**
  * The evidence behind the forecast of `skill`. `paces` are weeks per pop at the player's level, age
@@ -15,15 +16,14 @@ export function explainForecast(forecast, skill) {
       ? null
       : roundWeeksPerPop(getFullWeeksPerLevel({ skill, level, age, talent: sourceTalent }) / share);
 
-  const isStamina = skill === 'stamina';
-  const pops = (isStamina ? [skill] : TALENT_SKILLS).flatMap(
+  const pops = (skill === 'stamina' ? [skill] : TALENT_SKILLS).flatMap(
     (pooledSkill) => forecast[pooledSkill].pops,
   );
   return {
     paces: {
       own: getPace(source === 'own' ? talent : null),
       community: getPace(communityMedian?.talent),
-      default: getPace(isStamina ? DEFAULT_STAMINA_WEEKS : DEFAULT_TALENT),
+      default: getPace(getDefaultTalent(skill)),
     },
     pops: orderBy(pops, 'week', 'desc').map((pop) => ({
       skill: pop.skill,

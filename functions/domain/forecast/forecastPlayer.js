@@ -1,13 +1,14 @@
 import { getAgeAtWeek } from '../calendar.js';
-import { SKILLS, getSkillCap } from '../skills.js';
+import { getMissedTrainingCount } from '../injury.js';
+import { SKILLS, TALENT_SKILLS, getSkillCap } from '../skills.js';
 import { getCommunityMedian } from './communityTable.js';
-import { DEFAULT_STAMINA_WEEKS, DEFAULT_TALENT, getAgeFactor } from './costCurve.js';
+import { getAgeFactor, getDefaultTalent } from './costCurve.js';
 import { NO_POP, getSpread, isProgressKnown, predictPop } from './popPrediction.js';
 import { PROJECTION_WEEKS, advanceProjection, createProjection } from './projection.js';
-import { analyseSkillHistory, fillMissingAges } from './skillHistory.js';
-import { TALENT_SKILLS, poolIntervals } from './talent.js';
+import { analyzeSkillHistory, fillMissingAges } from './skillHistory.js';
+import { poolIntervals } from './talent.js';
 import { resolveTrainingPlan } from './trainingPlan.js';
-import { getMissedTrainingCount, getTrainingShare, isSelectedSkill } from './trainingShare.js';
+import { getTrainingShare, isSelectedSkill } from './trainingShare.js';
 
 const EMPTY_HISTORY = [{ week: 1, age: null, skills: null, trainingKind: 'none' }];
 
@@ -21,8 +22,7 @@ function selectSource(skill, ownEstimate, communityMedian) {
       sampleSize: communityMedian.sampleSize,
     };
   }
-  const talent = skill === 'stamina' ? DEFAULT_STAMINA_WEEKS : DEFAULT_TALENT;
-  return { source: 'default', talent, sampleSize: 0 };
+  return { source: 'default', talent: getDefaultTalent(skill), sampleSize: 0 };
 }
 
 function getStatus(skill, level, share) {
@@ -38,8 +38,9 @@ function projectSkill({ skill, level, talent, share, weeksUntilPop }, { ages, mi
   const projection = createProjection({ skill, level, talent });
   let training = 0;
   for (let index = 0; index < PROJECTION_WEEKS; index += 1) {
-    if (index === 0 || ages[index] !== ages[index - 1])
+    if (index === 0 || ages[index] !== ages[index - 1]) {
       training = share / getAgeFactor(skill, ages[index]);
+    }
     advanceProjection(projection, index < missedWeeks ? 0 : training, index + 1 >= weeksUntilPop);
     projectedLevels[index] = projection.level;
     projectedWeeksPerPop[index] = projection.weeksPerPop;
@@ -104,7 +105,7 @@ export function forecastPlayer({ history, communityTable, trainingPlan }) {
   };
 
   const analyses = Object.fromEntries(
-    SKILLS.map((skill) => [skill, analyseSkillHistory(rows, skill)]),
+    SKILLS.map((skill) => [skill, analyzeSkillHistory(rows, skill)]),
   );
   const talentEstimate = poolIntervals(TALENT_SKILLS.flatMap((skill) => analyses[skill].pops));
   const staminaEstimate = poolIntervals(analyses.stamina.pops);

@@ -1,3 +1,4 @@
+export { TALENT_SKILLS } from '../skills.js';
 export { extractCommunityPops, extractJuniorCommunityPops } from './communityPops.js';
 export {
   MINIMUM_COMMUNITY_SAMPLES,
@@ -9,7 +10,6 @@ export {
 } from './communityTable.js';
 export {
   AGEING_AGE,
-  DEFAULT_TALENT,
   getAgeFactor,
   getExpectedGain,
   getFullWeeksPerLevel,
@@ -21,13 +21,7 @@ export { forecastPlayer } from './forecastPlayer.js';
 export { PLANNER_WEEKS, findTargetArrival, getTotalGain, simulatePlan } from './planner.js';
 export { buildPredictionRecord } from './predictionRecord.js';
 export { PROJECTION_WEEKS, getProjectedPops, isProjectionRaised } from './projection.js';
-export { TALENT_SKILLS, estimateTalent } from './talent.js';
+export { estimateTalent } from './talent.js';
 export { getTrainingPlan, getUsualIntensity, resolveTrainingPlan } from './trainingPlan.js';
 export { REQUIRED_POSITIONS, getTrainingShare } from './trainingShare.js';
-export {
-  getLeadingSkill,
-  getNextPop,
-  getPopTrainingNumber,
-  groupPopsByWeek,
-  listUpcomingPops,
-} from './upcomingPops.js';
+export { getLeadingSkill, getNextPop, groupPopsByWeek, listUpcomingPops } from './upcomingPops.js';

@@ -1,6 +1,6 @@
 import orderBy from 'lodash/orderBy.js';
+import { TALENT_SKILLS } from '../skills.js';
 import { forecastPlayer } from './forecastPlayer.js';
-import { TALENT_SKILLS } from './talent.js';
 
 const RECORD_POP_COUNT = 20;
 

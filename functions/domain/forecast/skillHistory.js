@@ -1,5 +1,6 @@
 import findLast from 'lodash/findLast.js';
-import { DAYS_PER_WEEK, getAgeAtWeek } from '../calendar.js';
+import { getAgeAtWeek } from '../calendar.js';
+import { isInjured } from '../injury.js';
 import { getAgeFactor } from './costCurve.js';
 import { getTrainingShare } from './trainingShare.js';
 
@@ -27,7 +28,7 @@ function createInterval(startWeek, startsAtPop, training) {
  * @returns {{level, pops, drops, openInterval}} A pop or drop is `{skill, week, age, fromLevel,
  *   toLevel}`. A pop also has `trainingKind` and the `interval` that it ends.
  */
-export function analyseSkillHistory(history, skill) {
+export function analyzeSkillHistory(history, skill) {
   const pops = [];
   const drops = [];
   let interval = null;
@@ -49,7 +50,7 @@ export function analyseSkillHistory(history, skill) {
         ageFactor = getAgeFactor(skill, age);
       }
       const weekCount = row.week - previousWeek;
-      const share = row.injuryDays > DAYS_PER_WEEK ? 0 : getTrainingShare(skill, row);
+      const share = isInjured(row.injuryDays) ? 0 : getTrainingShare(skill, row);
       const training = (weekCount * share) / ageFactor;
       interval.unobservedWeeks += row.trainingKind == null ? weekCount : weekCount - 1;
       if (row.trainedSkill === skill && share > 0) interval.selectedWeeks += weekCount;

@@ -1,11 +1,8 @@
 import sumBy from 'lodash/sumBy.js';
-import { SKILLS, getSkillCap } from '../skills.js';
-import { AGEING_AGE, DEFAULT_STAMINA_WEEKS, DEFAULT_TALENT, getLevelCost } from './costCurve.js';
-import { analyseSkillHistory, fillMissingAges, isIntervalMeasurable } from './skillHistory.js';
-
-export const TALENT_SKILLS = SKILLS.filter((skill) => skill !== 'stamina');
-
-const MINIMUM_TALENT = 1;
+import { TALENT_SKILLS } from '../skills.js';
+import { BEST_TALENT } from '../talent/scale.js';
+import { AGEING_AGE, getDefaultTalent, getLevelCost } from './costCurve.js';
+import { analyzeSkillHistory, fillMissingAges, isIntervalMeasurable } from './skillHistory.js';
 
 /** The typical player counts as this many intervals, which steadies an estimate from one or two. */
 const PRIOR_INTERVAL_COUNT = 2;
@@ -34,17 +31,11 @@ export function poolIntervals(pops) {
   const youngPops = measurablePops.filter((pop) => pop.age < AGEING_AGE);
   const samples = youngPops.length > 0 ? youngPops : measurablePops;
 
-  const prior = samples[0].skill === 'stamina' ? DEFAULT_STAMINA_WEEKS : DEFAULT_TALENT;
+  const prior = getDefaultTalent(samples[0].skill);
   const talent =
     (sumBy(samples, getIntervalTalent) + PRIOR_INTERVAL_COUNT * prior) /
     (samples.length + PRIOR_INTERVAL_COUNT);
-  return { talent: Math.max(MINIMUM_TALENT, talent), sampleSize: samples.length };
-}
-
-/** Training that has produced no pop yet shows that the talent is no better than this. */
-function getTalentLowerBound(skill, { level, openInterval }) {
-  const isInformative = level < getSkillCap(skill) && openInterval.unobservedWeeks === 0;
-  return isInformative ? openInterval.training / getLevelCost(skill, level) : 0;
+  return { talent: Math.max(BEST_TALENT, talent), sampleSize: samples.length };
 }
 
 /**
@@ -53,22 +44,15 @@ function getTalentLowerBound(skill, { level, openInterval }) {
  */
 export function estimateTalent(history) {
   const rows = fillMissingAges(history);
-  const analyses = TALENT_SKILLS.map((skill) => analyseSkillHistory(rows, skill));
-  const estimate = poolIntervals(analyses.flatMap((analysis) => analysis.pops));
-  const lowerBound = Math.max(
-    ...TALENT_SKILLS.map((skill, index) => getTalentLowerBound(skill, analyses[index])),
+  const estimate = poolIntervals(
+    TALENT_SKILLS.flatMap((skill) => analyzeSkillHistory(rows, skill).pops),
   );
-  const evidence = {
-    observedWeeks: rows.length,
-    minimumTalent: lowerBound > MINIMUM_TALENT ? lowerBound : null,
-  };
-  if (!estimate) return { talent: null, low: null, high: null, sampleSize: 0, ...evidence };
+  if (!estimate) return { talent: null, low: null, high: null, sampleSize: 0 };
 
   const spread = SINGLE_INTERVAL_SPREAD / Math.sqrt(estimate.sampleSize);
   return {
     ...estimate,
-    low: Math.max(MINIMUM_TALENT, estimate.talent * (1 - spread)),
+    low: Math.max(BEST_TALENT, estimate.talent * (1 - spread)),
     high: estimate.talent * (1 + spread),
-    ...evidence,
   };
 }

@@ -1,11 +1,13 @@
 import clamp from 'lodash/clamp.js';
 import findLast from 'lodash/findLast.js';
+import invert from 'lodash/invert.js';
 import mean from 'lodash/mean.js';
 import { DAY_MS, DAYS_PER_WEEK } from '../calendar.js';
+import { isInjured } from '../injury.js';
 import { getPlayerPosition } from '../positions.js';
-import { DEFAULT_INTENSITIES, FULL_INTENSITY } from './trainingShare.js';
+import { DEFAULT_INTENSITIES, FULL_INTENSITY, REQUIRED_POSITIONS } from './trainingShare.js';
 
-const MAIN_SKILLS = { GK: 'keeper', DEF: 'defending', MID: 'playmaking', ATT: 'striker' };
+const MAIN_SKILLS = invert(REQUIRED_POSITIONS);
 
 /** Advanced intensity is this floor plus half of the formation intensity for the same minutes. */
 const ADVANCED_INTENSITY_FLOOR = 50;
@@ -57,7 +59,7 @@ export function getUsualIntensity(history, trainingKind) {
   if (trainingKind === 'none') return 0;
   const samples = history
     .slice(-RECENT_WEEK_COUNT)
-    .filter((row) => row.trainingKind && row.intensity != null && !(row.injuryDays > DAYS_PER_WEEK))
+    .filter((row) => row.trainingKind && row.intensity != null && !isInjured(row.injuryDays))
     .map(getFormationIntensity);
   if (samples.length < MINIMUM_INTENSITY_SAMPLES) return DEFAULT_INTENSITIES[trainingKind];
   return Math.round(

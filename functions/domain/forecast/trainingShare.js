@@ -1,5 +1,3 @@
-import { DAYS_PER_WEEK } from '../calendar.js';
-
 export const FULL_INTENSITY = 100;
 
 /** Intensity when none is recorded: 90 official minutes (advanced), 90 friendly minutes (formation). */
@@ -37,9 +35,4 @@ export function getTrainingShare(skill, assignment) {
   }
   if (skill === 'keeper' && assignment.position !== 'GK') return 0;
   return (GENERAL_SHARE * intensity) / FULL_INTENSITY;
-}
-
-/** Trainings missed by a player with `injuryDays` left at the first one. Up to 7 days still train. */
-export function getMissedTrainingCount(injuryDays) {
-  return injuryDays > DAYS_PER_WEEK ? Math.ceil(injuryDays / DAYS_PER_WEEK) - 1 : 0;
 }

@@ -5,7 +5,7 @@ import sortBy from 'lodash/sortBy.js';
 import { PROJECTION_WEEKS } from './projection.js';
 
 /** The training that brings a pop, counted from 1. A pop that is due comes at the next training. */
-export function getPopTrainingNumber({ weeksUntilPop }) {
+function getPopTrainingNumber({ weeksUntilPop }) {
   return Math.max(1, weeksUntilPop);
 }
 
@@ -27,8 +27,9 @@ export function getNextPop(forecast) {
  */
 export function getLeadingSkill(forecast) {
   const selected = Object.values(forecast).find(({ isSelected }) => isSelected);
-  if (selected && selected.weeksUntilPop !== null && selected.weeksUntilPop <= PROJECTION_WEEKS)
+  if (selected && selected.weeksUntilPop !== null && selected.weeksUntilPop <= PROJECTION_WEEKS) {
     return selected.skill;
+  }
   return (getNextPop(forecast) ?? selected ?? maxBy(Object.values(forecast), 'level')).skill;
 }
 

@@ -1,4 +1,4 @@
-import { getInjuryWeeks } from '../injury.js';
+import { isInjured } from '../injury.js';
 
 const SUSPENSION_YELLOW_CARD_COUNT = 3;
 
@@ -6,13 +6,13 @@ const SUSPENSION_YELLOW_CARD_COUNT = 3;
 const FULL_MATCH_INTENSITY = 93;
 
 /** The game reports cards, not suspensions. */
-export function isProbablySuspended({ cards }) {
+function isProbablySuspended({ cards }) {
   return cards.red > 0 || cards.yellow >= SUSPENSION_YELLOW_CARD_COUNT;
 }
 
 /** Why the automatic line-up leaves `player` out: 'injured', 'suspended' or null. */
 export function getAbsenceReason(player) {
-  if (getInjuryWeeks(player.injuryDays) > 0) return 'injured';
+  if (isInjured(player.injuryDays)) return 'injured';
   return isProbablySuspended(player) ? 'suspended' : null;
 }
 

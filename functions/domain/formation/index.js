@@ -1,4 +1,4 @@
-export { getAbsenceReason, isProbablySuspended, isShortOfMinutes } from './availability.js';
+export { getAbsenceReason, isShortOfMinutes } from './availability.js';
 export {
   assignPlayerToSlot,
   createLineUp,

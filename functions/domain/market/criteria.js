@@ -2,7 +2,10 @@ import isEmpty from 'lodash/isEmpty.js';
 import omit from 'lodash/omit.js';
 import pick from 'lodash/pick.js';
 import pickBy from 'lodash/pickBy.js';
+import { YOUNGEST_AGE } from '../calendar.js';
 import { LIMITS } from '../limits.js';
+import { USUAL_TALENT_RANGE } from '../talent/scale.js';
+import { getRequiredTextError } from '../text.js';
 
 /**
  * Search criteria. Every key is optional and prices are in the base currency.
@@ -19,10 +22,10 @@ export const CRITERIA_KEYS = {
 export const MARKET_KINDS = ['players', 'trainers'];
 
 export const CRITERIA_RANGES = {
-  age: { min: 16, max: 99 },
+  age: { min: YOUNGEST_AGE, max: 99 },
   price: { min: 0, max: 1e12 },
   deadlineHours: { min: 1, max: 72 },
-  talent: { min: 3, max: 7.5 },
+  talent: { min: USUAL_TALENT_RANGE.best, max: USUAL_TALENT_RANGE.worst },
   projectionAge: { min: 17, max: 27 },
 };
 
@@ -69,11 +72,7 @@ export function omitPremiumCriteria(criteria) {
 
 /** The error code of a saved filter's name, or null when it is valid. */
 export function getFilterNameError(name, otherNames) {
-  const trimmedName = name.trim();
-  if (trimmedName === '') return 'empty';
-  if (trimmedName.length > LIMITS.filterNameLength) return 'tooLong';
-  const isDuplicate = otherNames.some(
-    (otherName) => otherName.toLowerCase() === trimmedName.toLowerCase(),
-  );
-  return isDuplicate ? 'duplicate' : null;
+  const lowerCaseName = name.trim().toLowerCase();
+  const isDuplicate = otherNames.some((otherName) => otherName.toLowerCase() === lowerCaseName);
+  return getRequiredTextError(name, LIMITS.filterNameLength) ?? (isDuplicate ? 'duplicate' : null);
 }

@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp.js';
 import range from 'lodash/range.js';
 import round from 'lodash/round.js';
 import sumBy from 'lodash/sumBy.js';
-import { getSeasonWeek, WEEKS_PER_SEASON } from '../calendar.js';
+import { getSeasonWeek, WEEKS_PER_SEASON, YOUNGEST_AGE } from '../calendar.js';
 import {
   AGEING_AGE,
   getAgeFactor,
@@ -10,22 +10,20 @@ import {
   getLevelCost,
   getTrainingShare,
 } from '../forecast/index.js';
-import { SKILLS } from '../skills.js';
-import { CRITERIA_RANGES } from './criteria.js';
+import { TALENT_SKILLS } from '../skills.js';
+import { USUAL_TALENT_RANGE } from '../talent/scale.js';
 
 // A listed player has no history, so his career is assumed: an academy worth ACADEMY_WEEKS of
-// training, then advanced training in one skill every week from his season at START_AGE.
+// training, then advanced training in one skill every week from his season at YOUNGEST_AGE.
 const ACADEMY_WEEKS = 8;
-const START_AGE = 16;
 const REFERENCE_SKILL = 'passing';
 const ASSUMED_ASSIGNMENT = { trainedSkill: REFERENCE_SKILL, trainingKind: 'advanced' };
-const TALENT_SKILLS = SKILLS.filter((skill) => skill !== 'stamina');
 const WEEKLY_TRAINING = sumBy(TALENT_SKILLS, (skill) =>
   getTrainingShare(skill, ASSUMED_ASSIGNMENT),
 );
 
 function getCareerTraining(age, week) {
-  const seniorWeeks = sumBy(range(START_AGE, age + 1), (seasonAge) => {
+  const seniorWeeks = sumBy(range(YOUNGEST_AGE, age + 1), (seasonAge) => {
     const weekCount = seasonAge === age ? getSeasonWeek(week) : WEEKS_PER_SEASON;
     return weekCount / getAgeFactor(REFERENCE_SKILL, seasonAge);
   });
@@ -44,8 +42,8 @@ function getSkillSetCost(skills) {
  */
 export function estimateRoughTalent({ age, skills }, week) {
   if (age >= AGEING_AGE) return null;
-  const talent = getCareerTraining(Math.max(age, START_AGE), week) / getSkillSetCost(skills);
-  return round(clamp(talent, CRITERIA_RANGES.talent.min, CRITERIA_RANGES.talent.max), 1);
+  const talent = getCareerTraining(Math.max(age, YOUNGEST_AGE), week) / getSkillSetCost(skills);
+  return round(clamp(talent, USUAL_TALENT_RANGE.best, USUAL_TALENT_RANGE.worst), 1);
 }
 
 /**

@@ -4,7 +4,7 @@ import partition from 'lodash/partition.js';
 import sortBy from 'lodash/sortBy.js';
 import { DAY_MS, WEEK_MS } from '../calendar.js';
 
-export const SALE_LOOKUPS_PER_REFRESH = 20;
+const SALE_LOOKUPS_PER_REFRESH = 20;
 export const MAX_UNRESOLVED_COUNT = 500;
 const MAX_UNRESOLVED_AGE_MS = WEEK_MS;
 

@@ -5,7 +5,7 @@ import { KEY_SKILLS } from '../positions.js';
 
 export const SALES_WINDOW_WEEKS = 13;
 export const SALES_WINDOW_MS = SALES_WINDOW_WEEKS * WEEK_MS;
-export const CONFIDENT_SALE_COUNT = 5;
+const CONFIDENT_SALE_COUNT = 5;
 const LISTED_COMPARABLE_COUNT = 10;
 const AGE_TOLERANCE = 1;
 const LEVEL_TOLERANCE = 1;

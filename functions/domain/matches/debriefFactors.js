@@ -6,14 +6,14 @@ const GOALS_PER_RATING_POINT = 0.07;
 const GOALS_PER_POSSESSION_POINT = 0.07;
 const GOALS_PER_WOODWORK_HIT = 0.4;
 const GOALS_PER_PENALTY = 0.5;
-const GOALS_PER_MATCH_A_PLAYER_DOWN = 1.5;
-const GOALS_PER_MATCH_WITH_A_FORCED_CHANGE = 0.8;
+const GOALS_PER_MATCH_AFTER_RED_CARD = 1.5;
+const GOALS_PER_MATCH_AFTER_INJURY = 0.8;
 const SHARE_OF_GOALS_AFTER_RED_CARD = 0.5;
 /** Multiplies an event's size when that many goals would have changed the result. */
 const CLOSE_MATCH_MULTIPLIER = 2;
 
 const EVEN_POSSESSION = 50;
-const MAX_GOALS_AGAINST_A_GOOD_DEFENCE = 1;
+const MAX_GOALS_CONCEDED_FOR_DEFENCE = 1;
 
 /** The match from the point of view of `side`, for which each rule looks for an advantage. */
 function createPerspective(report, side) {
@@ -103,7 +103,7 @@ function measureAttack({ team, lines, rivalLines }) {
 }
 
 function measureDefence({ rival, lines, rivalLines }) {
-  if (rival.goals > MAX_GOALS_AGAINST_A_GOOD_DEFENCE) return null;
+  if (rival.goals > MAX_GOALS_CONCEDED_FOR_DEFENCE) return null;
   return createDuelFactor(lines.DEF, rivalLines.ATT);
 }
 
@@ -117,7 +117,7 @@ function measureRedCard({ report, side, otherSide, team, rival, findRivalEvents 
   if (goals < rivalGoals) return null;
   return {
     size:
-      getRemainingFraction(card.minute) * GOALS_PER_MATCH_A_PLAYER_DOWN +
+      getRemainingFraction(card.minute) * GOALS_PER_MATCH_AFTER_RED_CARD +
       (goals - rivalGoals) * SHARE_OF_GOALS_AFTER_RED_CARD,
     figures: {
       minute: card.minute,
@@ -134,7 +134,7 @@ function measureInjury({ report, findRivalEvents }) {
   const player = injury && getEventPlayer(report, injury);
   if (!player?.surname) return null;
   return {
-    size: getRemainingFraction(injury.minute) * GOALS_PER_MATCH_WITH_A_FORCED_CHANGE,
+    size: getRemainingFraction(injury.minute) * GOALS_PER_MATCH_AFTER_INJURY,
     figures: { minute: injury.minute, player: player.surname },
   };
 }

@@ -1,11 +1,11 @@
-import { getAgeAtWeek } from '../calendar.js';
+import { getAgeAtWeek, YOUNGEST_AGE } from '../calendar.js';
 import { getJuniorMedian, MINIMUM_COMMUNITY_SAMPLES } from '../forecast/index.js';
 import { MAX_LEVEL } from '../skills.js';
 import { roundLevel } from './juniorTalent.js';
 import { getTalentGrade, USUAL_TALENT_RANGE } from './scale.js';
 
 export const CALCULATOR_LIMITS = {
-  age: { min: 16, max: 21 },
+  age: { min: YOUNGEST_AGE, max: 21 },
   level: { min: 0, max: MAX_LEVEL },
   weeksLeft: { min: 0, max: 40 },
 };

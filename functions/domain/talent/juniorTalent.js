@@ -1,13 +1,16 @@
 import clamp from 'lodash/clamp.js';
 import { MAX_LEVEL } from '../skills.js';
 import { fitJuniorLevels, getFittedLevel } from './juniorFit.js';
-import { BEST_TALENT, getTalentGrade, MIN_OBSERVED_WEEKS, RANGE_Z_SCORE } from './scale.js';
+import {
+  BEST_TALENT,
+  getTalentGrade,
+  MIN_OBSERVED_WEEKS,
+  RANGE_Z_SCORE,
+  WORST_JUNIOR_TALENT,
+} from './scale.js';
 
 /** Levels per week of a typical junior: 5 weeks per level, and between 3 and 15 for nearly all. */
 const PRIOR = { slope: 1 / 5, slopeError: 1 / 15 };
-
-/** Slower progress cannot be told from none within a junior's time at the club. */
-const WORST_TALENT = 30;
 
 /**
  * Averages the fitted slope with the typical one, each weighted by its precision. A few noisy weeks
@@ -25,7 +28,7 @@ function shrinkSlope(fit) {
 }
 
 function convertSlopeToTalent(slope) {
-  return 1 / clamp(slope, 1 / WORST_TALENT, 1 / BEST_TALENT);
+  return 1 / clamp(slope, 1 / WORST_JUNIOR_TALENT, 1 / BEST_TALENT);
 }
 
 export function roundLevel(level) {

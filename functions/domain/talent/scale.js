@@ -1,6 +1,9 @@
 /** Talent is weeks of full training per pop, so lower is better and 1 is the limit. */
 export const BEST_TALENT = 1;
 
+/** Slower progress cannot be told from none within a junior's time at the club. */
+export const WORST_JUNIOR_TALENT = 30;
+
 /** With fewer weekly observations the screens say "insufficient data". */
 export const MIN_OBSERVED_WEEKS = 3;
 

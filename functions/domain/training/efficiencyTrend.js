@@ -1,6 +1,6 @@
 import findLastIndex from 'lodash/findLastIndex.js';
 import range from 'lodash/range.js';
-import { getInjuryWeeks } from '../injury.js';
+import { isInjured } from '../injury.js';
 import { getEfficiency, getWasteReason } from './slots.js';
 
 const TREND_WEEK_COUNT = 8;
@@ -8,7 +8,7 @@ const TREND_WEEK_COUNT = 8;
 /** The game reports an injured player as not trained, although he occupied a slot. */
 function hasSlot({ trainedSkill, trainingKind, injuryDays }) {
   if (!trainedSkill || !trainingKind) return false;
-  return trainingKind !== 'none' || getInjuryWeeks(injuryDays) > 0;
+  return trainingKind !== 'none' || isInjured(injuryDays);
 }
 
 function getPastSlot(history, week, chosenPosition) {

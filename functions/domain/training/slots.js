@@ -1,4 +1,4 @@
-import { getInjuryWeeks } from '../injury.js';
+import { isInjured } from '../injury.js';
 import { getSkillCap } from '../skills.js';
 
 const IRRELEVANT_SKILLS = {
@@ -21,7 +21,7 @@ export function isSkillRelevant(skill, position) {
 export function getWasteReason({ skill, level, position, injuryDays }) {
   if (level >= getSkillCap(skill)) return 'maximum';
   if (!isSkillRelevant(skill, position)) return 'irrelevant';
-  if (getInjuryWeeks(injuryDays) > 0) return 'injured';
+  if (isInjured(injuryDays)) return 'injured';
   return null;
 }
 

@@ -10,7 +10,7 @@ import {
   getUsualIntensity,
 } from '../forecast/index.js';
 import { KEY_SKILLS, POSITIONS } from '../positions.js';
-import { SKILLS } from '../skills.js';
+import { TALENT_SKILLS } from '../skills.js';
 import { isSkillRelevant } from './slots.js';
 import { countFreeAdvancedSlots } from './warnings.js';
 
@@ -25,9 +25,7 @@ function createCandidate(slot, { club, communityTable }) {
   const { history } = slot.player;
   const currentPlan = getTrainingPlan(slot.player, club);
   const forecast = forecastPlayer({ history, communityTable, trainingPlan: currentPlan });
-  const usefulSkills = SKILLS.filter(
-    (skill) => skill !== 'stamina' && isSkillRelevant(skill, slot.position),
-  );
+  const usefulSkills = TALENT_SKILLS.filter((skill) => isSkillRelevant(skill, slot.position));
 
   function getUsefulLevels(planChanges) {
     const plan = { ...currentPlan, ...planChanges };
@@ -73,8 +71,9 @@ function suggestAdvancedSlots(candidates, freeSlotCount) {
   );
 
   return promotions.slice(0, freeSlotCount + demotions.length).map(({ player, gain }, index) => {
-    if (index < freeSlotCount)
+    if (index < freeSlotCount) {
       return { key: `freeSlot-${player.id}`, type: 'freeSlot', player, gain };
+    }
     const demotion = demotions[index - freeSlotCount];
     return {
       key: `swapSlot-${player.id}-${demotion.player.id}`,

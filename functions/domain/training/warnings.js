@@ -1,15 +1,12 @@
 import minBy from 'lodash/minBy.js';
 import sortBy from 'lodash/sortBy.js';
-import { HOUR_MS } from '../calendar.js';
+import { GAME_DAY_START_MS } from '../calendar.js';
+import { MATCH_MINUTES } from '../matches/report.js';
 
 export const MAX_ADVANCED_SLOTS = 10;
-export const FULL_MATCH_MINUTES = 90;
-
-/** A game day starts at about 05:00 UTC, so a match at 02:30 on Thursday precedes the training. */
-const GAME_DAY_START_MS = 5 * HOUR_MS;
 
 /** The minutes that a player has played towards the coming training. */
-export function getPlayedMinutes({ assignment }) {
+function getPlayedMinutes({ assignment }) {
   const { official = 0, friendly = 0, national = 0 } = assignment?.minutes ?? {};
   return official + friendly + national;
 }
@@ -23,6 +20,7 @@ export function countFreeAdvancedSlots({ players, slots }) {
   return Math.max(0, Math.min(MAX_ADVANCED_SLOTS - usedCount, candidateCount));
 }
 
+/** A match at 02:30 on Thursday precedes the training, because that game day has not begun. */
 function findRemainingMatch(club, now) {
   const trainingDayStart = Date.parse(club.nextTrainingDate) + GAME_DAY_START_MS;
   const remainingMatches = club.matches.filter(
@@ -48,7 +46,7 @@ export function getTrainingWarnings({ players, slots, club, now }) {
       playedMinutes: getPlayedMinutes(player),
       intensity: score,
     }))
-    .filter(({ playedMinutes }) => playedMinutes < FULL_MATCH_MINUTES);
+    .filter(({ playedMinutes }) => playedMinutes < MATCH_MINUTES);
 
   return {
     freeAdvancedCount: countFreeAdvancedSlots({ players, slots }),
