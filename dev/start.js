@@ -1,6 +1,6 @@
 import { networkInterfaces } from 'node:os';
 import { parseArgs } from 'node:util';
-import { LOOPBACK_HOST, PORTS } from './addresses.js';
+import { ALL_INTERFACES, LOOPBACK_HOST, PORTS } from './addresses.js';
 import { checkBackendPrerequisites, startBackend } from './stack/backend.js';
 import { EMULATOR_LOG_FILE } from './stack/emulators.js';
 import { startMetro } from './stack/expo.js';
@@ -9,8 +9,6 @@ import { resolveRecordedDirectory } from './stack/recordedDirectory.js';
 import { SetupError } from './stack/setupError.js';
 import { supervise } from './stack/supervisor.js';
 
-const ALL_INTERFACES = '0.0.0.0';
-
 function findLanAddress() {
   const networkInterface = Object.values(networkInterfaces())
     .flat()
@@ -18,7 +16,7 @@ function findLanAddress() {
   const address = process.env.REACT_NATIVE_PACKAGER_HOSTNAME ?? networkInterface?.address;
   if (!address)
     throw new SetupError(
-      '--lan needs a network, but this machine has no IPv4 address besides loopback.',
+      '--lan needs a network, but no interface has an IPv4 address besides loopback.',
     );
   return address;
 }

@@ -7,7 +7,7 @@ import { findChromium } from '../dev/stack/executables.js';
 const STAIRCASE_PATH = 'M10 80h22V60h20V40h20V20h12';
 
 const DEFINITIONS = `<defs>
-  <radialGradient id="ground" cx="0.72" cy="0.12" r="1">
+  <radialGradient id="background" cx="0.72" cy="0.12" r="1">
     <stop offset="0" stop-color="#164071"/><stop offset="0.45" stop-color="#0F2747"/><stop offset="1" stop-color="#0A0F1E"/>
   </radialGradient>
   <linearGradient id="line" x1="0" y1="1" x2="0.8" y2="0.2">
@@ -27,8 +27,8 @@ const COLOR_MARK = `${drawStaircase('#00D4FF', 8, 'filter="url(#glow)" opacity="
 /** Android tints these icons and reads only their alpha channel. */
 const WHITE_MARK = `${drawStaircase('#FFFFFF', 9)}<circle cx="86" cy="20" r="10" fill="#FFFFFF"/>`;
 
-function drawGround(cornerRadius = 0) {
-  return `<rect width="100" height="100" rx="${cornerRadius}" fill="url(#ground)"/>`;
+function drawBackground(cornerRadius = 0) {
+  return `<rect width="100" height="100" rx="${cornerRadius}" fill="url(#background)"/>`;
 }
 
 function centerMark(mark, scale) {
@@ -39,13 +39,13 @@ function centerMark(mark, scale) {
 const ADAPTIVE_SCALE = 0.49;
 
 const IMAGES = [
-  { name: 'icon', size: 1024, content: drawGround() + centerMark(COLOR_MARK, 0.7) },
+  { name: 'icon', size: 1024, content: drawBackground() + centerMark(COLOR_MARK, 0.7) },
   { name: 'adaptive-icon', size: 1024, content: centerMark(COLOR_MARK, ADAPTIVE_SCALE) },
-  { name: 'adaptive-icon-background', size: 512, content: drawGround() },
+  { name: 'adaptive-icon-background', size: 512, content: drawBackground() },
   { name: 'adaptive-icon-monochrome', size: 1024, content: centerMark(WHITE_MARK, ADAPTIVE_SCALE) },
   { name: 'notification-icon', size: 96, content: centerMark(WHITE_MARK, 0.95) },
   { name: 'splash-icon', size: 1024, content: centerMark(COLOR_MARK, 0.65) },
-  { name: 'favicon', size: 48, content: drawGround(22) + centerMark(COLOR_MARK, 0.8) },
+  { name: 'favicon', size: 48, content: drawBackground(22) + centerMark(COLOR_MARK, 0.8) },
 ];
 
 const browser = await chromium.launch({ executablePath: findChromium() });

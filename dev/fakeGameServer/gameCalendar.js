@@ -5,14 +5,15 @@ import {
   addDaysToDate,
   DAY_MS,
   DAYS_PER_WEEK,
+  GAME_DAY_START_MS,
   getSeason,
   getSeasonWeek,
 } from '../../functions/domain/calendar.js';
 
 export const GAME_TIME_ZONE = 'Europe/Warsaw';
 
-/** The game day changes at about 05:00 UTC. */
-const REFERENCE_WEEK = { week: 1218, date: '2026-11-14', startedAt: Date.UTC(2026, 10, 14, 5) };
+const REFERENCE_WEEK = { week: 1218, date: '2026-11-14' };
+const REFERENCE_START_TIME = Date.parse(REFERENCE_WEEK.date) + GAME_DAY_START_MS;
 const GAME_DAY_LABEL_TIME = '09:00';
 
 /** Epoch milliseconds of `time` ('HH:mm', Central European) on `date` ('YYYY-MM-DD'). */
@@ -49,7 +50,7 @@ export function createGameCalendar(getNow) {
   }
 
   function getTodayIndex() {
-    const elapsedDayCount = Math.floor((getTime() - REFERENCE_WEEK.startedAt) / DAY_MS);
+    const elapsedDayCount = Math.floor((getTime() - REFERENCE_START_TIME) / DAY_MS);
     return elapsedDayCount - pauses.length * DAYS_PER_WEEK;
   }
 

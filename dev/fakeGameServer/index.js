@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import express from 'express';
+import { ALL_INTERFACES, LOOPBACK_HOST } from '../addresses.js';
 import { TEST_ACCOUNTS } from '../testAccounts.js';
 import { createSessionMiddleware, createSessionRouter, requireSession } from './api/session.js';
 import { createSquadRouter } from './api/squad.js';
@@ -11,8 +12,6 @@ import { addHistoryClub } from './recorded/histories.js';
 import { addSampleClub } from './recorded/samples.js';
 import { createTrafficMiddleware } from './traffic.js';
 import { createWorld } from './world.js';
-
-const LOOPBACK_HOST = '127.0.0.1';
 
 /** The browser preview's developer panel calls the control routes from another origin. */
 function allowCrossOrigin(request, response, next) {
@@ -39,7 +38,7 @@ function createApp(world, recordedDirectory) {
     addHistoryClub(world, recordedDirectory);
     app.use('/api', addSampleClub(world, recordedDirectory));
   }
-  app.use(createMarketRouter(world), createLeagueRouter(world));
+  app.use(createMarketRouter(world), createLeagueRouter());
   app.use('/api', createSessionRouter(world), createSquadRouter(world), createTrainingRouter());
   app.use((request, response) => response.status(404).json({ error: 'Not Found' }));
   app.use('/control', reportControlError);
@@ -60,7 +59,7 @@ export async function startFakeGameServer({
 
   const server = createApp(world, recordedDirectory).listen(port, host);
   await once(server, 'listening');
-  const url = `http://${host === '0.0.0.0' ? LOOPBACK_HOST : host}:${server.address().port}`;
+  const url = `http://${host === ALL_INTERFACES ? LOOPBACK_HOST : host}:${server.address().port}`;
 
   async function close() {
     server.close();

@@ -1,6 +1,9 @@
+import clamp from 'lodash/clamp.js';
 import mapValues from 'lodash/mapValues.js';
 import mean from 'lodash/mean.js';
+import { YOUNGEST_AGE } from '../../functions/domain/calendar.js';
 import { POSITIONS } from '../../functions/domain/positions.js';
+import { MAX_LEVEL } from '../../functions/domain/skills.js';
 import { formatGameTime, GAME_TIME_ZONE } from './gameCalendar.js';
 import { getVisibleSkills } from './simulation/growth.js';
 import { getPlayerValue, getPlayerWage } from './simulation/value.js';
@@ -38,7 +41,7 @@ export function toMoney(baseAmount, country) {
   return { value: Math.round(baseAmount / country.currencyRate), currency: country.currencySymbol };
 }
 
-export function toCountry({ code, name }) {
+function toCountry({ code, name }) {
   return { code, name };
 }
 
@@ -77,7 +80,7 @@ export function toTeam({ teamId, name, country, rank = 1500 }) {
 
 /** The API's `Skills`. Only whole levels are exposed, and hidden skills have no key. */
 export function toSkills({ skills, form, age }, { areSkillsHidden = false } = {}) {
-  const experience = Math.min(18, Math.max(0, age - 16));
+  const experience = clamp(age - YOUNGEST_AGE, 0, MAX_LEVEL);
   return {
     form,
     tacticalDiscipline: 12,

@@ -1,8 +1,9 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
+import { DATA_SET_DIRECTORY, SAMPLE_DIRECTORY } from '../fakeGameServer/recorded/files.js';
 import { SetupError } from './setupError.js';
 
-const REQUIRED_SUBDIRECTORIES = ['game-api/samples', 'real-data'];
+const REQUIRED_SUBDIRECTORIES = [SAMPLE_DIRECTORY, DATA_SET_DIRECTORY];
 
 /** Returns the absolute path of a directory of recorded game data, after checking its layout. */
 export function resolveRecordedDirectory(directory) {

@@ -1,6 +1,4 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { test } from 'node:test';
 import { getCountryCurrency } from '../../functions/domain/currency.js';
 import { decodeHistory, encodeHistory } from '../../functions/domain/history/encoding.js';
@@ -14,16 +12,9 @@ import {
   parseTeamTraining,
   parseTrainingReports,
 } from '../../functions/src/game/index.js';
+import { readDataSet, readSample } from './support.js';
 
 const CUBAN_RATE = 2.5;
-
-function readRecordedJson(...segments) {
-  return JSON.parse(
-    readFileSync(path.join(process.env.RECORDED_DATA_DIRECTORY, ...segments), 'utf8'),
-  );
-}
-
-const readSample = (name) => readRecordedJson('game-api', 'samples', `${name}.json`);
 
 test('/current gives the ids, the game day and the budget in the base currency', () => {
   const body = readSample('current');
@@ -102,7 +93,7 @@ test('the currency table agrees with the recorded one', () => {
 });
 
 test('real histories survive the encoding', () => {
-  for (const { weeks } of readRecordedJson('real-data', 'weekly-histories.json')) {
+  for (const { weeks } of readDataSet('weekly-histories')) {
     const rows = markBaselines(weeks, []);
     assert.deepEqual(decodeHistory(encodeHistory(rows)), rows);
   }

@@ -1,17 +1,12 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { test } from 'node:test';
 import { buildDebrief } from '../../functions/domain/matches/debrief.js';
 import { getLineRatings, getShape, isWalkover } from '../../functions/domain/matches/report.js';
 import { buildTimeline } from '../../functions/domain/matches/timeline.js';
 import { parseMatchReport } from '../../functions/src/game/index.js';
+import { readSample } from './support.js';
 
-const reportPath = path.join(
-  process.env.RECORDED_DATA_DIRECTORY,
-  'game-api/samples/match-report.json',
-);
-const body = JSON.parse(readFileSync(reportPath, 'utf8'));
+const body = readSample('match-report');
 const report = parseMatchReport(body);
 
 test('the recorded report parses without losing a player or an event', () => {

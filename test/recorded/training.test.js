@@ -1,6 +1,4 @@
 import assert from 'node:assert/strict';
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { test } from 'node:test';
 import { SKILLS } from '../../functions/domain/skills.js';
 import {
@@ -10,18 +8,9 @@ import {
 } from '../../functions/domain/talent/index.js';
 import { getSkillChanges } from '../../functions/domain/training/index.js';
 import { parseTrainingReports } from '../../functions/src/game/index.js';
-import { readSample } from './support.js';
+import { readDataSet, readSample } from './support.js';
 
 const MIN_RELIABLE_INTERVAL_COUNT = 5;
-
-function readRealData(name) {
-  return JSON.parse(
-    readFileSync(
-      path.join(process.env.RECORDED_DATA_DIRECTORY, 'real-data', `${name}.json`),
-      'utf8',
-    ),
-  );
-}
 
 test("the changes between snapshots equal the game's own skillsChange", () => {
   const body = readSample('training-player-report');
@@ -40,7 +29,7 @@ test("the changes between snapshots equal the game's own skillsChange", () => {
 });
 
 test('well-observed recorded seniors have a talent within the usual range', () => {
-  const talents = readRealData('weekly-histories')
+  const talents = readDataSet('weekly-histories')
     .map(({ weeks }) => estimateSeniorTalent(weeks))
     .filter(({ intervalCount }) => intervalCount >= MIN_RELIABLE_INTERVAL_COUNT)
     .map(({ talent }) => talent);
@@ -54,7 +43,7 @@ test('well-observed recorded seniors have a talent within the usual range', () =
 });
 
 test('recorded juniors, who have at most two weeks, get no estimate', () => {
-  const statuses = readRealData('juniors').map(
+  const statuses = readDataSet('juniors').map(
     ({ weeks }) => estimateJuniorTalent({ history: weeks }).status,
   );
   assert.deepEqual([...new Set(statuses)], ['insufficient']);

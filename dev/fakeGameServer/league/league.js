@@ -20,7 +20,7 @@ export function createLeague(club) {
   const getKickoff = (fixture) => kickoffByMatchId.get(fixture.id) ?? fixture.kickoffAt;
   const getEnd = (fixture) => getKickoff(fixture) + MATCH_DURATION_MS;
   const hasEnded = (fixture) => getEnd(fixture) <= club.calendar.getNow();
-  const withState = (fixture) => ({
+  const addMatchState = (fixture) => ({
     ...fixture,
     kickoffAt: getKickoff(fixture),
     isPlayed: hasEnded(fixture),
@@ -37,7 +37,7 @@ export function createLeague(club) {
       ...createSeasonFixtures(club, season, hasEnded).filter(
         (fixture) => hasTeam(fixture, teamId) && getEnd(fixture) > replacedUntil,
       ),
-    ].map(withState);
+    ].map(addMatchState);
   }
 
   function findFixture(matchId) {
@@ -45,7 +45,7 @@ export function createLeague(club) {
       ...[...historyByTeamId.values()].flatMap((history) => history.fixtures),
       ...createSeasonFixtures(club, getMatchSeason(matchId), hasEnded),
     ].find(({ id }) => id === matchId);
-    return fixture && withState(fixture);
+    return fixture && addMatchState(fixture);
   }
 
   /** Replaces the played matches of `teamId` with home matches of this season, one a day. */

@@ -79,7 +79,7 @@ export function createSeasonFixtures(club, season, hasEnded) {
   const weekBeforeSeason =
     today.week - today.seasonWeek + (season - today.season) * WEEKS_PER_SEASON;
   const ownTeam = createOwnTeam(club);
-  const onDay = (day) => (seasonWeek) => [seasonWeek, day];
+  const createDates = (seasonWeeks, day) => seasonWeeks.map((seasonWeek) => [seasonWeek, day]);
   const getKickoff = memoize(
     (seasonWeek, day, type) => {
       const gameDay = club.calendar.getGameDay(weekBeforeSeason + seasonWeek, day);
@@ -89,9 +89,9 @@ export function createSeasonFixtures(club, season, hasEnded) {
   );
   const fixtures = [
     ...createLeagueTies([ownTeam, ...RIVALS]),
-    ...createOwnTies(ownTeam, 'cup', CUP_SEASON_WEEKS.map(onDay(DAYS.monday)), 9),
+    ...createOwnTies(ownTeam, 'cup', createDates(CUP_SEASON_WEEKS, DAYS.monday), 9),
     ...createOwnTies(ownTeam, 'friendly', FRIENDLY_DAYS, 7),
-    ...createOwnTies(ownTeam, 'junior', JUNIOR_SEASON_WEEKS.map(onDay(DAYS.tuesday)), 1),
+    ...createOwnTies(ownTeam, 'junior', createDates(JUNIOR_SEASON_WEEKS, DAYS.tuesday), 1),
   ].map(({ seasonWeek, day, ...tie }, index) => ({
     ...tie,
     ...getKickoff(seasonWeek, day, tie.type),

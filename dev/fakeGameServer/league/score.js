@@ -2,7 +2,7 @@ import clamp from 'lodash/clamp.js';
 import range from 'lodash/range.js';
 import { createRandom } from '../random.js';
 
-export const WALKOVER_GOALS = 5;
+const WALKOVER_GOALS = 5;
 
 const HOME_POSSESSION = 51;
 const POSSESSION_PER_RATING_POINT = 0.7;

@@ -1,11 +1,12 @@
 import range from 'lodash/range.js';
+import zipObject from 'lodash/zipObject.js';
+import { getSlotCounts, SLOT_COUNT } from '../../../functions/domain/formation/shapes.js';
+import { POSITIONS } from '../../../functions/domain/positions.js';
 import { createRandomIdentity } from '../names.js';
 import { createRandom } from '../random.js';
 
 const FIRST_RIVAL_TEAM_ID = 500_001;
 const PLAYER_IDS_PER_TEAM = 100;
-const LINEUP_SIZE = 11;
-const BENCH_POSITIONS = ['GK', 'DEF', 'MID', 'ATT'];
 
 // `ratings` are the mean match ratings of each line.
 const OWN_PROFILE = { shapes: ['4-4-2', '4-3-3'], ratings: { GK: 66, DEF: 64, MID: 65, ATT: 67 } };
@@ -37,7 +38,7 @@ export function createOwnTeam(club) {
 }
 
 function createRivalPlayer(teamId, position, lineIndex) {
-  const squadIndex = BENCH_POSITIONS.indexOf(position) * LINEUP_SIZE + lineIndex;
+  const squadIndex = POSITIONS.indexOf(position) * SLOT_COUNT + lineIndex;
   const id = teamId * PLAYER_IDS_PER_TEAM + squadIndex;
   return { id, ...createRandomIdentity(createRandom(id)) };
 }
@@ -52,12 +53,11 @@ function getPlayer(team, position, lineIndex) {
 
 /** Eleven starters in `shape`, such as '4-4-2', and one substitute for each position. */
 export function selectLineup(team, shape) {
-  const [DEF, MID, ATT] = shape.split('-').map(Number);
-  const lineSizes = { GK: 1, DEF, MID, ATT };
+  const lineSizes = zipObject(POSITIONS, getSlotCounts(shape));
   return {
     starters: Object.entries(lineSizes).flatMap(([position, lineSize]) =>
       range(lineSize).map((lineIndex) => ({ ...getPlayer(team, position, lineIndex), lineSize })),
     ),
-    bench: BENCH_POSITIONS.map((position) => getPlayer(team, position, lineSizes[position])),
+    bench: POSITIONS.map((position) => getPlayer(team, position, lineSizes[position])),
   };
 }

@@ -1,13 +1,12 @@
 import clamp from 'lodash/clamp.js';
-import mapValues from 'lodash/mapValues.js';
 import range from 'lodash/range.js';
-import { DAY_MS, MINUTE_MS } from '../../../functions/domain/calendar.js';
+import { DAY_MS, MINUTE_MS, YOUNGEST_AGE } from '../../../functions/domain/calendar.js';
 import { SALES_WINDOW_MS } from '../../../functions/domain/market/valuation.js';
-import { getSkillCap } from '../../../functions/domain/skills.js';
 import { COUNTRIES } from '../countries.js';
 import { createRandomIdentity } from '../names.js';
 import { createRandom } from '../random.js';
 import { toName } from '../shapes.js';
+import { getVisibleSkills } from '../simulation/growth.js';
 import { createRandomPlayer } from '../simulation/randomPlayer.js';
 import { createRandomTrainer } from '../simulation/trainers.js';
 import { getPlayerValue } from '../simulation/value.js';
@@ -21,7 +20,6 @@ const SALES_PER_SQUAD_PLAYER = 6;
 const FIRST_SOLD_PLAYER_ID = 60_000_000;
 const FIRST_TEAM_ID = 700_000;
 
-const YOUNGEST_AGE = 16;
 const OLDEST_AGE = 34;
 const PRICE_TO_VALUE_AT_YOUNGEST_AGE = 2.2;
 const PRICE_RETENTION_PER_YEAR = 0.87;
@@ -60,11 +58,8 @@ function roundPrice(price) {
   return Math.max(1, Math.round(price / PRICE_STEP)) * PRICE_STEP;
 }
 
-function withWholeLevels(player) {
-  const skills = mapValues(player.skills, (level, skill) =>
-    Math.min(Math.floor(level), getSkillCap(skill)),
-  );
-  return { ...player, skills };
+function hideProgress(player) {
+  return { ...player, skills: getVisibleSkills(player.skills) };
 }
 
 function createMarketPlayer(random, id) {
@@ -77,12 +72,12 @@ function createMarketPlayer(random, id) {
     position: random.pickItem(POSITION_POOL),
     keyLevel,
   });
-  return withWholeLevels(player);
+  return hideProgress(player);
 }
 
 /** A player with the age and the skills of `player`, but another identity. */
 function createSimilarPlayer(random, id, player) {
-  return withWholeLevels({ ...player, id, ...createRandomIdentity(random) });
+  return hideProgress({ ...player, id, ...createRandomIdentity(random) });
 }
 
 function getFairPrice(player) {

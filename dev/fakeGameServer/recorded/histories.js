@@ -1,5 +1,3 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import partition from 'lodash/partition.js';
 import { TRAINING_DAY } from '../../../functions/domain/calendar.js';
 import { RECORDED_ACCOUNTS } from '../../testAccounts.js';
@@ -9,6 +7,7 @@ import { createEmptyClub } from '../simulation/club.js';
 import { createTraining } from '../simulation/growth.js';
 import { createRandomPlayer, MINUTES } from '../simulation/randomPlayer.js';
 import { createReport } from '../simulation/reports.js';
+import { createRecordedReaders } from './files.js';
 
 const BUDGET = 5_000_000;
 
@@ -47,8 +46,8 @@ function createRecordedPlayer(club, rows) {
 
 /** Adds a club whose reports are the recorded weekly histories. Its today is their last training. */
 export function addHistoryClub(world, recordedDirectory) {
-  const file = path.join(recordedDirectory, 'real-data', 'weekly-histories.json');
-  const histories = JSON.parse(readFileSync(file, 'utf8'))
+  const { readDataSet } = createRecordedReaders(recordedDirectory);
+  const histories = readDataSet('weekly-histories')
     .map(({ weeks }) => weeks.filter((row) => row.trainingKind !== null))
     .filter((rows) => rows.length > 0);
   const lastWeek = Math.max(...histories.map((rows) => rows.at(-1).week));

@@ -1,11 +1,10 @@
-import { readFileSync } from 'node:fs';
-import path from 'node:path';
 import { Router } from 'express';
 import { RECORDED_ACCOUNTS } from '../../testAccounts.js';
 import { getCountry } from '../countries.js';
 import { createGameCalendar } from '../gameCalendar.js';
 import { getFilter, getPage } from '../paging.js';
 import { createEmptyClub } from '../simulation/club.js';
+import { createRecordedReaders } from './files.js';
 
 /** The recorded report list does not name its player. */
 const REPORTED_PLAYER_ID = '38671948';
@@ -20,10 +19,7 @@ function getTrainingTypes(training) {
 
 /** Adds the club of the recorded responses to `world` and returns the router that replays them. */
 export function addSampleClub(world, recordedDirectory) {
-  const readSample = (name) =>
-    JSON.parse(
-      readFileSync(path.join(recordedDirectory, 'game-api', 'samples', `${name}.json`), 'utf8'),
-    );
+  const { readSample } = createRecordedReaders(recordedDirectory);
   const [current, squad, training, setup, history, academy] = [
     'current',
     'player-list',

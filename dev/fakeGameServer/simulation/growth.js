@@ -1,5 +1,5 @@
 import mapValues from 'lodash/mapValues.js';
-import { getInjuryWeeks } from '../../../functions/domain/injury.js';
+import { isInjured } from '../../../functions/domain/injury.js';
 import { getSkillCap } from '../../../functions/domain/skills.js';
 
 // The community's estimate of the game's training. It is kept apart from the app's forecast so
@@ -46,7 +46,7 @@ function getFormationIntensity({ official, friendly, national }) {
 
 /** Training intensity from 0 to 100. */
 export function getIntensity({ position, isAdvanced, minutes, injuryDays }) {
-  if (position === null || getInjuryWeeks(injuryDays) > 0) return 0;
+  if (position === null || isInjured(injuryDays)) return 0;
   const intensity = getFormationIntensity(minutes);
   return isAdvanced ? Math.floor((FULL_INTENSITY + intensity) / 2) : intensity;
 }
@@ -87,8 +87,10 @@ function getDecline(skill, age) {
 
 function getWeeklyGain(skill, player, training) {
   if (skill === 'stamina') return training.trainingKind === 'none' ? 0 : WEEKLY_STAMINA_GAIN;
-  const effort = (getShare(skill, training) * training.intensity) / FULL_INTENSITY;
-  return effort / getLevelCost(skill, player.skills[skill], player) - getDecline(skill, player.age);
+  const weeklyShare = (getShare(skill, training) * training.intensity) / FULL_INTENSITY;
+  return (
+    weeklyShare / getLevelCost(skill, player.skills[skill], player) - getDecline(skill, player.age)
+  );
 }
 
 function shiftSkills(player, training, direction) {

@@ -1,5 +1,6 @@
 import clamp from 'lodash/clamp.js';
 import range from 'lodash/range.js';
+import { WEEKS_PER_SEASON } from '../../../functions/domain/calendar.js';
 import { MAX_LEVEL } from '../../../functions/domain/skills.js';
 import { createRandomIdentity } from '../names.js';
 
@@ -18,7 +19,7 @@ function estimateLevel(random, trueLevel) {
 export function createJunior(random, { lastWeek, observedWeekCount, ...fields }) {
   const junior = {
     ...createRandomIdentity(random),
-    age: random.getInteger(16, 17) + Math.floor(observedWeekCount / 13),
+    age: random.getInteger(16, 17) + Math.floor(observedWeekCount / WEEKS_PER_SEASON),
     weeksLeft: Math.max(2, random.getInteger(27, 32) - observedWeekCount),
     weeksPerLevel: random.getFloat(3.2, 8),
     ...fields,

@@ -1,9 +1,9 @@
 import clamp from 'lodash/clamp.js';
+import { YOUNGEST_AGE } from '../../../functions/domain/calendar.js';
 import { KEY_SKILLS } from '../../../functions/domain/positions.js';
 import { MAX_LEVEL, SKILLS } from '../../../functions/domain/skills.js';
 import { createRandomIdentity } from '../names.js';
 
-const YOUNGEST_AGE = 16;
 const STARTING_KEY_LEVEL = 5;
 const PEAK_KEY_LEVEL = 14;
 const KEY_LEVEL_SPREAD = 2;
