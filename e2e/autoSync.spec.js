@@ -41,10 +41,7 @@ test('signing out removes the push token', async ({ page, app, phone, t }) => {
 
   await page.getByTestId('open-settings').click();
   await page.getByTestId('sign-out').click();
-  await page
-    .getByRole('button', { name: t('settings.signOut.title'), exact: true })
-    .last()
-    .click();
+  await page.getByTestId('confirm-button').click();
 
   await expect(page.getByTestId('sign-in-username')).toBeVisible();
   await phone.waitForPushTokens(club.uid, 0);

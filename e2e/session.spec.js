@@ -54,6 +54,7 @@ test('after an expired game session, signing in again needs no first sync', asyn
   game,
 }) => {
   const club = await app.signInToNewClub({ template: 'newcomer' });
+  await app.waitForDashboard();
   await game.expireSession(club.teamId);
   await page.getByTestId('refresh').click();
   await expect(page.getByText('Your game session has ended')).toBeVisible();

@@ -45,6 +45,7 @@ test('first sync', async ({ page, app, game, network, t, capture }) => {
 
   await releaseBackfill();
   await app.waitForBackfill();
+  await app.waitForDashboard();
   await game.expireSession(club.teamId);
   await page.getByTestId('refresh').click();
   await expect(page.getByTestId('sign-in-screen')).toBeVisible();

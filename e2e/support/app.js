@@ -26,6 +26,12 @@ export function createAppDriver({ page, game }) {
     });
   }
 
+  /** Waits until the Dashboard has no request left, so that the test causes the next one. */
+  async function waitForDashboard() {
+    await expect(page.getByTestId('refresh')).toHaveAttribute('aria-busy', 'false');
+    await expect(homeScreen.getByRole('progressbar')).toHaveCount(0);
+  }
+
   async function signIn(account, { shouldWaitForBackfill = true } = {}) {
     if (!(await usernameField.isVisible())) await open();
     await submitSignIn(account);
@@ -50,6 +56,7 @@ export function createAppDriver({ page, game }) {
     submitSignIn,
     signIn,
     waitForBackfill,
+    waitForDashboard,
     createClub,
 
     async signInToNewClub({ shouldWaitForBackfill, ...clubOptions } = {}) {

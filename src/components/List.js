@@ -1,5 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { StyleSheet, View } from 'react-native';
+import { useHasPainted } from '../hooks/useHasPainted';
 import { spacing } from '../theme';
 import { renderRefreshControl } from './Screen';
 
@@ -9,8 +10,11 @@ function ItemGap() {
 
 /** The body of a screen that is a long list of cards. Other props go to the FlashList. */
 export function List({ onRefresh, isRefreshing, ...props }) {
+  // The first frame holds only the visible rows.
+  const drawDistance = useHasPainted() ? undefined : 0;
   return (
     <FlashList
+      drawDistance={drawDistance}
       keyboardDismissMode="on-drag"
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}

@@ -3,6 +3,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { DarkTheme, NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { useReducedMotion } from 'react-native-reanimated';
+import { AfterFirstPaint } from '../components';
 import { colors } from '../theme';
 import { stackRoutes, tabRoutes } from './routes';
 import { SignedInEffects } from './SignedInEffects';
@@ -27,7 +28,9 @@ function Tabs() {
           <Tab.Screen key={name} name={name} component={component} options={{ tabIcon }} />
         ))}
       </Tab.Navigator>
-      <SignedInEffects />
+      <AfterFirstPaint>
+        <SignedInEffects />
+      </AfterFirstPaint>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import Settings from 'lucide-react-native/icons/settings';
 import { useTranslation } from 'react-i18next';
 import { getSeasonWeek } from '../../functions/domain/calendar.js';
-import { Content, IconButton, Screen, TabHeader } from '../components';
+import { AfterFirstPaint, Content, IconButton, Screen, TabHeader } from '../components';
 import { AlertsButton } from '../features/alerts/AlertsButton';
 import { useTodayAlertCount } from '../features/alerts/useAlerts';
 import { SyncStatus } from '../features/club/SyncStatus';
@@ -41,9 +41,11 @@ export function HomeScreen({ navigation }) {
         <ClubIndicators />
         <NextMatchCard />
         <UpcomingPopsCard />
-        <NotificationPromptCard />
-        <TasksCard />
-        <MarketCard />
+        <AfterFirstPaint>
+          <NotificationPromptCard />
+          <TasksCard />
+          <MarketCard />
+        </AfterFirstPaint>
       </Content>
     </Screen>
   );

@@ -19,7 +19,7 @@ export function isTaskOverdue({ done, dueAt }, now) {
 }
 
 /** The open and the done `tasks`, each in order, with counts of the open ones. */
-export function summariseTasks(tasks, now) {
+export function summarizeTasks(tasks, now) {
   const [doneTasks, openTasks] = partition(sortTasks(tasks), 'done');
   return {
     openTasks,

@@ -1,4 +1,4 @@
-import { createTask, getTaskTitleError, sortTasks, summariseTasks } from './index.js';
+import { createTask, getTaskTitleError, sortTasks, summarizeTasks } from './index.js';
 
 const NOW = 1000;
 
@@ -23,14 +23,14 @@ describe('sortTasks', () => {
   });
 });
 
-test('summariseTasks counts only open tasks as urgent or overdue', () => {
+test('summarizeTasks counts only open tasks as urgent or overdue', () => {
   const tasks = [
     buildTask('late', { urgent: true, dueAt: NOW - 1 }),
     buildTask('due', { dueAt: NOW + 1 }),
     buildTask('undated'),
     buildTask('done', { urgent: true, dueAt: NOW - 1, done: true }),
   ];
-  expect(summariseTasks(tasks, NOW)).toMatchObject({
+  expect(summarizeTasks(tasks, NOW)).toMatchObject({
     urgentCount: 1,
     overdueCount: 1,
     doneTasks: [{ id: 'done' }],

@@ -1,4 +1,3 @@
-import { isSameDay } from 'date-fns/isSameDay';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import WifiOff from 'lucide-react-native/icons/wifi-off';
 import { useTranslation } from 'react-i18next';
@@ -6,20 +5,15 @@ import { StyleSheet } from 'react-native';
 import { Banner, Column, Icon, ProgressBar, Text, Touchable } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
-import { useNow } from '../../hooks/useNow';
+import { useRecentTimeText } from '../../hooks/useRecentTimeText';
 import { useUserStore } from '../../hooks/useUserScope';
 import { getErrorMessage } from '../../lib/errors';
 import { createStorageStatusStore } from '../../lib/userScope';
 import { sizes, spacing } from '../../theme';
 import { useClubStore } from './useClub';
 
-/** The time of the last sync: "09:12" today, with the date before today. */
 function useLastUpdatedText() {
-  const { formatTime, formatDateTime } = useFormat();
-  const lastSyncedAt = useClubStore((state) => state.lastSyncedAt);
-  return isSameDay(lastSyncedAt, useNow())
-    ? formatTime(lastSyncedAt)
-    : formatDateTime(lastSyncedAt);
+  return useRecentTimeText(useClubStore((state) => state.lastSyncedAt));
 }
 
 /** Shown only while the phone is offline. */
@@ -69,7 +63,7 @@ export function SyncStatus({ onRefresh }) {
   if (backfill && isSyncing) return <BackfillProgress backfill={backfill} />;
   return (
     <Column gap="md">
-      <Touchable onPress={onRefresh} style={styles.row} testID="refresh">
+      <Touchable aria-busy={isSyncing} onPress={onRefresh} style={styles.row} testID="refresh">
         {!isOnline && <Icon icon={WifiOff} tone="warning" size="iconSmall" />}
         <Text variant="caption" tone={isOnline ? 'secondary' : 'warning'} style={styles.status}>
           {isSyncing ? t('common.sync.running') : restingText}

@@ -1,6 +1,6 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { createTask, summariseTasks } from '../../../functions/domain/tasks/index.js';
+import { createTask, summarizeTasks } from '../../../functions/domain/tasks/index.js';
 import { useToast } from '../../components';
 import { useAction } from '../../hooks/useAction';
 import { useCollection } from '../../hooks/useCollection';
@@ -19,7 +19,7 @@ export function useTasks() {
     useCollection('tasks');
   const [editedTask, setEditedTask] = useState(null);
   const [toggledTask, setToggledTask] = useState(null);
-  const summary = useMemo(() => summariseTasks(items, now), [items, now]);
+  const summary = useMemo(() => summarizeTasks(items, now), [items, now]);
   const restoreAction = useAction((tasks) => Promise.all(tasks.map(saveItem)));
 
   function openEditor(task) {

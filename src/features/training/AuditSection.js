@@ -1,6 +1,6 @@
 import Dumbbell from 'lucide-react-native/icons/dumbbell';
 import { useTranslation } from 'react-i18next';
-import { EmptyState } from '../../components';
+import { AfterFirstPaint, EmptyState } from '../../components';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { useClub, useIsPremium } from '../club/useClub';
 import { LockedCard } from '../premium/LockedCard';
@@ -43,9 +43,11 @@ export function AuditSection({ onRefresh }) {
       <TrainingTypes trainingTypes={club.trainingTypes} />
       <WastedSlotsCard wastedSlots={audit.wastedSlots} />
       <WarningsCard warnings={warnings} />
-      {isPremium ? <SuggestionsCard slots={audit.slots} /> : <LockedCard feature="suggestions" />}
-      {trend.length > 0 && <TrendCard trend={trend} nextEfficiency={audit.efficiency} />}
-      <PlayerScoresCard slots={audit.slots} />
+      <AfterFirstPaint>
+        {isPremium ? <SuggestionsCard slots={audit.slots} /> : <LockedCard feature="suggestions" />}
+        {trend.length > 0 && <TrendCard trend={trend} nextEfficiency={audit.efficiency} />}
+        <PlayerScoresCard slots={audit.slots} />
+      </AfterFirstPaint>
     </>
   );
 }

@@ -5,14 +5,13 @@ import { useCallback } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { CRITERIA_RANGES, PREMIUM_KEYS } from '../../../../functions/domain/market/criteria.js';
-import { MAX_LEVEL, SKILLS } from '../../../../functions/domain/skills.js';
+import { MAX_LEVEL, TALENT_SKILLS } from '../../../../functions/domain/skills.js';
 import { Banner, EmptyState } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
 import { CriteriaPills } from '../CriteriaPills';
 import { ChoiceField, SliderField } from './FilterControls';
 
 const TALENT_LIMITS = [3.5, 4, 4.5, 5];
-const PROJECTED_SKILLS = SKILLS.filter((skill) => skill !== 'stamina');
 const DEFAULT_PROJECTION = { level: 14, age: 23 };
 
 /** The premium criteria: rough talent, and the level that a skill can reach by an age. */
@@ -34,7 +33,7 @@ export function PotentialFilters({ values: { maxTalent, projection }, onChange }
       />
       <ChoiceField
         label={t('market.filters.projection')}
-        options={PROJECTED_SKILLS.map((value) => ({ value, label: t(`skills.names.${value}`) }))}
+        options={TALENT_SKILLS.map((value) => ({ value, label: t(`skills.names.${value}`) }))}
         noChoiceLabel={t('market.filters.off')}
         value={projection?.skill}
         onChange={(skill) =>
