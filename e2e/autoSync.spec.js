@@ -35,7 +35,7 @@ test('a new week leads from weeklySync to exactly one notification, which opens 
   await expect(phone.notifications).toHaveCount(0);
 });
 
-test('signing out removes the push token', async ({ page, app, phone, t }) => {
+test('signing out removes the push token', async ({ page, app, phone }) => {
   const club = await app.signInToNewClub({ template: 'newcomer' });
   await phone.waitForPushTokens(club.uid, 1);
 
