@@ -28,6 +28,9 @@ export async function launchApp(services) {
   const session = createSession(services);
   const navigationRef = createNavigationContainerRef();
   render(<App services={services} session={session} navigationRef={navigationRef} />);
+  // React renders when a flush ends, and the start takes three: the session, the first frame, the queries.
+  await flushEffects();
+  await flushEffects();
   await flushEffects();
 
   async function navigate(route, params) {
