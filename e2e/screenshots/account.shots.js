@@ -99,6 +99,9 @@ test('player settings', async ({ page, app, network, t, capture }) => {
   await capture('player-note-too-long');
 
   await noteInput.fill('Passing until 14, then pace. Do not sell before he turns 22.');
+  await page.getByRole('button', { name: t('common.close'), exact: true }).click();
+  await capture('player-note-discard');
+  await page.getByRole('button', { name: t('common.discard.keep') }).click();
   const restoreWrites = await network.failDocumentWrites();
   await saveButton.click();
   await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();

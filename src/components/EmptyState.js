@@ -42,6 +42,7 @@ export function EmptyState({
           variant={isCompact ? 'ghost' : 'secondary'}
           label={actionLabel}
           onPress={onAction}
+          style={!isCompact && styles.action}
         />
       )}
       {children}
@@ -66,5 +67,6 @@ export function ErrorState({ error, title, onRetry, ...props }) {
 }
 
 const styles = StyleSheet.create({
+  action: { marginTop: spacing.xs, paddingHorizontal: spacing.xl },
   spacious: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xxl },
 });

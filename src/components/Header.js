@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { spacing } from '../theme';
 import { IconButton } from './IconButton';
 import { Column, Row } from './Layout';
@@ -9,6 +10,7 @@ import { Text } from './Text';
 
 /** The header of a tab. `children` are its actions. */
 export function TabHeader({ title, eyebrow, children }) {
+  const isCompact = useIsNarrowScreen() && Boolean(eyebrow);
   return (
     <Row style={[styles.header, styles.tabHeader]}>
       <Column flex gap="xxs">
@@ -17,7 +19,7 @@ export function TabHeader({ title, eyebrow, children }) {
             {eyebrow}
           </Text>
         )}
-        <Text role="heading" variant="title" numberOfLines={2}>
+        <Text role="heading" variant={isCompact ? 'heading' : 'title'} numberOfLines={2}>
           {title}
         </Text>
       </Column>

@@ -9,7 +9,8 @@ export function Row({ gap = 'sm', align = 'center', justify, wrap, flex, style, 
     flexWrap: wrap ? 'wrap' : 'nowrap',
     alignItems: align,
     justifyContent: justify,
-    gap: spacing[gap],
+    columnGap: spacing[gap],
+    rowGap: spacing[gap],
   };
   return <View style={[layout, flex && styles.flex, style]} {...props} />;
 }

@@ -27,7 +27,7 @@ export function Logo() {
           Curve
         </Text>
       </Text>
-      <Text variant="label" tone="secondary" align="center" style={{ letterSpacing: 3 }}>
+      <Text variant="label" tone="secondary" align="center" style={{ letterSpacing: 2 }}>
         {t('common.tagline')}
       </Text>
     </Column>

@@ -84,5 +84,5 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.xl,
   },
   toolbar: { gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.md },
-  footer: { paddingTop: spacing.md },
+  footer: { paddingTop: spacing.md, borderTopWidth: 1, borderTopColor: colors.divider },
 });

@@ -5,8 +5,12 @@ import { Touchable } from './Touchable';
 
 const INSET = 3;
 
+const canWrap = ({ label }) => label.includes(' ');
+
 /** Switches between the views named by `options` ({ value, label, testID? }). */
 export function SegmentedControl({ options, value, onChange }) {
+  // A one-word label would break mid-word, so the labels that can wrap give up their width instead.
+  const hasWrappingLabel = options.some(canWrap);
   return (
     <View role="tablist" style={styles.control}>
       {options.map((option) => {
@@ -18,7 +22,7 @@ export function SegmentedControl({ options, value, onChange }) {
             aria-selected={isSelected}
             testID={option.testID}
             onPress={() => onChange(option.value)}
-            style={styles.target}
+            style={[styles.target, hasWrappingLabel && !canWrap(option) && styles.rigid]}
           >
             <View style={[styles.segment, isSelected && styles.selected]}>
               <Text
@@ -45,10 +49,11 @@ const styles = StyleSheet.create({
     backgroundColor: colors.card,
   },
   target: { flexGrow: 1, flexShrink: 1, minHeight: sizes.touchTarget, padding: INSET },
+  rigid: { flexShrink: 0 },
   segment: {
     flexGrow: 1,
     justifyContent: 'center',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.xs,
     paddingVertical: spacing.xs,
     borderRadius: radii.control - INSET,
   },

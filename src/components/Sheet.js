@@ -104,7 +104,7 @@ function OpenSheet({ title, onClose, isSwipeDisabled = false, testID, children }
           style={[styles.content, { paddingBottom: insets.bottom + spacing.xl }]}
         >
           <Row justify="space-between" style={styles.titleRow}>
-            <Text role="heading" variant="heading">
+            <Text role="heading" variant="heading" style={styles.title}>
               {title}
             </Text>
             <IconButton icon={X} tone="secondary" label={t('common.close')} onPress={onClose} />
@@ -144,5 +144,6 @@ const styles = StyleSheet.create({
     backgroundColor: colors.fieldBorder,
   },
   content: { gap: spacing.md, paddingHorizontal: spacing.lg },
+  title: { paddingVertical: spacing.sm },
   titleRow: { marginRight: -spacing.sm },
 });

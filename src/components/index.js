@@ -19,6 +19,7 @@ export { Logo } from './Logo';
 export { OptionSheet } from './OptionSheet';
 export { Pill } from './Pill';
 export { Pitch, PitchMarker } from './Pitch';
+export { ProfileHeading } from './ProfileHeading';
 export { ProgressBar } from './ProgressBar';
 export { ProgressRing } from './ProgressRing';
 export { SegmentedControl } from './SegmentedControl';

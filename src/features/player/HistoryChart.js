@@ -70,6 +70,7 @@ export function HistoryChart({ skill, weeks }) {
             dataPointsRadius={4.5}
             rulesColor={colors.track}
             xAxisColor={colors.track}
+            showFractionalValues={false}
             yAxisThickness={0}
             yAxisLabelWidth={AXIS_WIDTH}
             yAxisTextStyle={styles.axisText}

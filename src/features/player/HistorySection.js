@@ -35,10 +35,6 @@ function SkillHistory({ history, changes }) {
   const { t } = useTranslation();
   const initialSkill = history.at(-1).trainedSkill ?? changes[0]?.skill ?? SKILLS[0];
   const [skill, setSkill] = useState(initialSkill);
-  const [skillOrder] = useState([
-    initialSkill,
-    ...SKILLS.filter((other) => other !== initialSkill),
-  ]);
   const weeks = getWeeklyLevels(history, skill);
   return (
     <Card
@@ -55,8 +51,9 @@ function SkillHistory({ history, changes }) {
       </Row>
       <HistoryChart skill={skill} weeks={weeks} />
       <ChipGroup
+        wrap
         label={t('player.history.skill')}
-        options={skillOrder.map((value) => ({ value, label: t(`skills.names.${value}`) }))}
+        options={SKILLS.map((value) => ({ value, label: t(`skills.names.${value}`) }))}
         value={skill}
         onChange={setSkill}
       />

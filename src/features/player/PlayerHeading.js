@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { getInjuryWeeks } from '../../../functions/domain/injury.js';
-import { Column, Row, Text } from '../../components';
+import { ProfileHeading } from '../../components';
 import { useMoneyFormat } from '../club/useMoneyFormat';
 import { PositionBadge } from '../squad/PositionBadge';
 
@@ -16,21 +16,15 @@ export function PlayerHeading({ player, position }) {
   const { formatMoney } = useMoneyFormat();
   const { age, form } = player;
   return (
-    <Row gap="md">
-      <PositionBadge position={position} size="large" />
-      <Column flex gap="xxs">
-        <Text role="heading" variant="title">
-          {player.name}
-        </Text>
-        <Text variant="caption" tone="secondary">
-          {t('player.summary', {
-            age,
-            form,
-            value: formatMoney(player.value),
-            fitness: describeFitness(t, player.injuryDays),
-          })}
-        </Text>
-      </Column>
-    </Row>
+    <ProfileHeading
+      badge={<PositionBadge position={position} size="large" />}
+      title={player.name}
+      subtitle={t('player.summary', {
+        age,
+        form,
+        value: formatMoney(player.value),
+        fitness: describeFitness(t, player.injuryDays),
+      })}
+    />
   );
 }

@@ -1,8 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../functions/domain/limits.js';
-import { Banner, Button, TextField } from '../../components';
-import { FormSheet } from '../../components/FormSheet';
+import { Banner, Button, FormSheet, TextField } from '../../components';
 import { useAction } from '../../hooks/useAction';
 
 /** Edits `savedNote`. It asks before it drops a change, and keeps the text when `onSave` rejects. */

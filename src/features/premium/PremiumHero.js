@@ -3,14 +3,17 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { Badge, Card, Column, Pill, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { useUser } from '../club/useClub';
 import { FEATURE_ICONS } from './premiumFeatures';
 
 function Hero({ icon, title, message, children }) {
+  // A small phone needs the height for the plans.
+  const isCompact = useIsNarrowScreen();
   return (
-    <Card variant="highlighted" style={styles.card}>
-      <Badge icon={icon} tone="warning" size="large" />
+    <Card variant="highlighted" style={[styles.card, !isCompact && styles.spacious]}>
+      {!isCompact && <Badge icon={icon} tone="warning" size="large" />}
       <Column gap="xs">
         <Text role="heading" variant="title" align="center">
           {title}
@@ -57,4 +60,7 @@ export function ActivePlanHero() {
   );
 }
 
-const styles = StyleSheet.create({ card: { alignItems: 'center', paddingVertical: spacing.xl } });
+const styles = StyleSheet.create({
+  card: { alignItems: 'center' },
+  spacious: { paddingVertical: spacing.xl },
+});
