@@ -52,7 +52,7 @@ test('first sync', async ({ page, app, game, network, t, capture }) => {
   await capture('sign-in-session-expired');
 });
 
-test('recovery', async ({ page, app, capture }) => {
+test('recovery', async ({ page, app, pageErrors, t, capture }) => {
   await app.signInToNewClub({ template: 'newcomer' });
   await page.evaluate(() => {
     const key = Object.keys(localStorage).find((name) => name.endsWith('/club'));
@@ -60,6 +60,8 @@ test('recovery', async ({ page, app, capture }) => {
     localStorage.setItem(key, JSON.stringify({ ...entry, club: { ...entry.club, name: {} } }));
   });
   await page.reload();
-  await expect(page.getByTestId('recovery-screen')).toBeVisible();
+  await expect(page.getByText(t('common.recovery.title'))).toBeVisible();
+  // React logs the render error that the boundary caught.
+  expect(pageErrors.splice(0)).not.toEqual([]);
   await capture('recovery');
 });

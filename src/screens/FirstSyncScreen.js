@@ -17,12 +17,14 @@ import { useClub, useClubStore, useUser } from '../features/club/useClub';
 import { FirstSyncSteps } from '../features/session/FirstSyncSteps';
 import { useSession } from '../features/session/useSession';
 import { useAction } from '../hooks/useAction';
+import { useIsNarrowScreen } from '../hooks/useIsNarrowScreen';
 import { useUserScope } from '../hooks/useUserScope';
 import { spacing } from '../theme';
 
 export function FirstSyncScreen() {
   const { t } = useTranslation();
   const scope = useUserScope();
+  const isNarrowScreen = useIsNarrowScreen();
   const club = useClub();
   const user = useUser();
   const signOut = useSession((state) => state.signOut);
@@ -59,7 +61,7 @@ export function FirstSyncScreen() {
   return (
     <Screen testID="first-sync-screen">
       <Content style={styles.content}>
-        <Logo />
+        {!isNarrowScreen && <Logo />}
         <Text role="heading" variant="heading" align="center" style={styles.title}>
           {club
             ? t('session.firstSync.doneTitle', { club: club.name })
@@ -67,15 +69,15 @@ export function FirstSyncScreen() {
         </Text>
         <FirstSyncSteps />
         <Card title={t('session.firstSync.sharingTitle')}>
-          <Text variant="caption" tone="secondary">
-            {t('session.firstSync.sharingDetails')}
-          </Text>
           <SwitchRow
             title={t('session.firstSync.sharingToggle')}
             value={shareCommunity}
             onChange={setSharingChoice}
             testID="first-sync-sharing"
           />
+          <Text variant="caption" tone="secondary">
+            {t('session.firstSync.sharingDetails')}
+          </Text>
         </Card>
       </Content>
       <Footer>

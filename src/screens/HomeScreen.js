@@ -14,11 +14,12 @@ import { NextMatchCard } from '../features/matches/NextMatchCard';
 import { NotificationPromptCard } from '../features/notifications/NotificationPromptCard';
 import { LatestTrainingCard } from '../features/report/LatestTrainingCard';
 import { TasksCard } from '../features/tasks/TasksCard';
+import { useIsOnline } from '../hooks/useIsOnline';
 
 export function HomeScreen({ navigation }) {
   const { t } = useTranslation();
   const { name, today } = useClub();
-  const refresh = useRefresh();
+  const refresh = useRefresh({ isErrorInline: useIsOnline() });
   const alertCount = useTodayAlertCount();
 
   return (

@@ -149,6 +149,12 @@ describe('Sync', () => {
     expect(screen.getByText('Riverside Athletic')).toBeVisible();
   });
 
+  test('a failure that the Dashboard shows is not repeated as a toast', async () => {
+    await renderApp({ functions: { sync: failWith('game_maintenance') } });
+    await refreshHome();
+    expect(screen.getAllByText(/The game is being updated/)).toHaveLength(1);
+  });
+
   test('an expired game session returns to Sign-in and keeps the cache', async () => {
     await renderApp({ functions: { sync: failWith('game_session_expired') } });
     await refreshHome();
