@@ -88,6 +88,7 @@ test('compare', async ({ page, app, t, capture }) => {
   await addComparedPlayers(page, 1);
   await capture('compare-three');
   await addComparedPlayers(page, 1);
+  await capture('compare-four', { isFullLength: true });
   await page.getByRole('tab', { name: t('compare.inWeeks', { count: 52 }) }).click();
   await capture('compare-projected', { isFullLength: true });
   await page.getByTestId('compare-add').click();

@@ -25,6 +25,7 @@ import { ComparePickerSheet } from '../features/compare/ComparePickerSheet';
 import { CompareRadar } from '../features/compare/CompareRadar';
 import { compareStore } from '../features/compare/compareStore';
 import { CompareTable } from '../features/compare/CompareTable';
+import { CompareVerdict } from '../features/compare/CompareVerdict';
 import { useComparedRecords } from '../features/compare/useComparedRecords';
 import { useUserStore } from '../hooks/useUserScope';
 
@@ -95,21 +96,22 @@ export function CompareScreen() {
           </>
         ) : (
           <>
-            <Card>
+            <Card variant="highlighted">
+              <CompareVerdict records={records} />
               <CompareRadar kind={kind} records={records} />
-              {kind === 'players' && (
-                <SegmentedControl
-                  options={horizons}
-                  value={horizonWeeks}
-                  onChange={setHorizonWeeks}
-                />
-              )}
-              {isProjected && (
-                <Text variant="caption" tone="secondary">
-                  {t('compare.projectionNotice')}
-                </Text>
-              )}
             </Card>
+            {kind === 'players' && (
+              <SegmentedControl
+                options={horizons}
+                value={horizonWeeks}
+                onChange={setHorizonWeeks}
+              />
+            )}
+            {isProjected && (
+              <Text variant="caption" tone="secondary">
+                {t('compare.projectionNotice')}
+              </Text>
+            )}
             <CompareTable kind={kind} records={records} isProjected={isProjected} />
           </>
         )}

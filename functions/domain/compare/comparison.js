@@ -23,6 +23,17 @@ export function markBestValues(values, { isLowerBetter = false } = {}) {
   return values.map((value) => !areAllEqual && value === best);
 }
 
+/** The `{ index, bestSkillCount }` of the record that is best in the most skills, or null on a tie. */
+export function findSkillLeader(records) {
+  const flagsBySkill = SKILLS.map((skill) =>
+    markBestValues(records.map(({ skills }) => skills[skill])),
+  );
+  const counts = records.map((_, index) => flagsBySkill.filter((flags) => flags[index]).length);
+  const bestSkillCount = Math.max(...counts);
+  const index = counts.indexOf(bestSkillCount);
+  return index === counts.lastIndexOf(bestSkillCount) ? { index, bestSkillCount } : null;
+}
+
 /** The radar's axes. For players, stamina has another scale, and keeper matters only with a goalkeeper. */
 export function getRadarSkills(kind, records) {
   if (kind === 'trainers') return SKILLS;

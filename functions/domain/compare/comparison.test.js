@@ -1,4 +1,5 @@
-import { getRadarSkills, getRefusalReason, markBestValues } from './comparison.js';
+import { SKILLS } from '../skills.js';
+import { findSkillLeader, getRadarSkills, getRefusalReason, markBestValues } from './comparison.js';
 
 const fourPlayers = { kind: 'players', records: [1, 2, 3, 4].map((id) => ({ id })) };
 
@@ -24,6 +25,21 @@ test('every holder of the highest value is marked', () => {
 
 test('the lowest value is marked when lower is better', () => {
   expect(markBestValues([9, 12], { isLowerBetter: true })).toEqual([true, false]);
+});
+
+describe('findSkillLeader', () => {
+  const buildRecord = (skills) => ({
+    skills: { ...Object.fromEntries(SKILLS.map((skill) => [skill, 5])), ...skills },
+  });
+
+  test('the number of best skills decides, not the total', () => {
+    const records = [buildRecord({ pace: 18 }), buildRecord({ passing: 6, technique: 6 })];
+    expect(findSkillLeader(records)).toEqual({ index: 1, bestSkillCount: 2 });
+  });
+
+  test('a tie has no leader', () => {
+    expect(findSkillLeader([buildRecord({ pace: 18 }), buildRecord({ passing: 6 })])).toBeNull();
+  });
 });
 
 test('nothing is marked when all values are equal', () => {

@@ -51,7 +51,7 @@ function TableRow({
 export function CompareTable({ kind, records, isProjected }) {
   const { t } = useTranslation();
   const { formatMoney } = useMoneyFormat();
-  const moneyRow = { records, formatValue: formatMoney, variant: 'small' };
+  const moneyRow = { records, formatValue: formatMoney, variant: 'smallStrong' };
   return (
     <Card style={styles.card} testID="compare-table">
       <DividedList>

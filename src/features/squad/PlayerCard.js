@@ -4,13 +4,17 @@ import { spacing } from '../../theme';
 import { PositionBadge } from './PositionBadge';
 import { SkillGrid } from './SkillGrid';
 
-/** A list row for anyone with skills. `leading` replaces the position badge; `children` go below. */
+/**
+ * A list row for anyone with skills. `leading` replaces the position badge; `children` go below.
+ * `trailing` wraps below a long name or subtitle, unless `isTrailingCompact`.
+ */
 export function PlayerCard({
   name,
   subtitle,
   position,
   leading,
   trailing,
+  isTrailingCompact = false,
   skills,
   deltas,
   children,
@@ -20,7 +24,7 @@ export function PlayerCard({
     <Card style={styles.card} {...props}>
       <Row gap="md">
         {leading ?? <PositionBadge position={position} />}
-        <Row flex wrap justify="space-between" style={styles.heading}>
+        <Row flex wrap={!isTrailingCompact} justify="space-between" style={styles.heading}>
           <Column gap="xxs" style={styles.name}>
             <Text variant="bodyStrong">{name}</Text>
             <Text variant="caption" tone="secondary">

@@ -16,6 +16,16 @@ import { PlayerCard } from './PlayerCard';
 /** A later pop is left to the player's own screen. */
 const MAX_BADGE_WEEKS = 4;
 
+/** Names the skill by the abbreviation that the row's skill grid shows. */
+function NextPopPill({ pop }) {
+  const { t } = useTranslation();
+  const skill = t(`skills.short.${pop.skill}`);
+  const count = pop.weeksUntilPop;
+  return (
+    <Pill label={count === 0 ? t('squad.popDue', { skill }) : t('squad.popIn', { skill, count })} />
+  );
+}
+
 function SeniorBadges({ player, nextPop, latest }) {
   const { t } = useTranslation();
   const { formatChange } = useChangeText();
@@ -36,15 +46,7 @@ function SeniorBadges({ player, nextPop, latest }) {
       {injuryWeeks > 0 && (
         <Pill tone="warning" label={t('squad.injured', { count: injuryWeeks })} />
       )}
-      {isPopNear && (
-        <Pill
-          label={
-            nextPop.weeksUntilPop === 0
-              ? t('squad.popDue')
-              : t('squad.popIn', { count: nextPop.weeksUntilPop })
-          }
-        />
-      )}
+      {isPopNear && <NextPopPill pop={nextPop} />}
     </Row>
   );
 }
@@ -92,6 +94,7 @@ function JuniorRow({ record: junior }) {
       trailing={
         change?.delta ? <ChangePill delta={change.delta} weekCount={change.weekCount} /> : null
       }
+      isTrailingCompact={change?.weekCount === 1}
       onPress={() => navigation.navigate('JuniorDetail', { juniorId: junior.id })}
     >
       <Row gap="md">

@@ -64,6 +64,13 @@ describe('Squad', () => {
     expect(getSquad().getByText('+1 passing')).toBeVisible();
   });
 
+  test('a near pop names its skill', async () => {
+    await renderSquad({
+      players: [buildPlayer({ weekCount: 20, pops: { passing: [5, 9, 13, 17] } })],
+    });
+    expect(getSquad().getByText('PAS pop due now')).toBeVisible();
+  });
+
   test('an injury of 12 days reads as 2 weeks', async () => {
     await renderSquad();
     expect(getSquad().getByText('Injured 2 weeks')).toBeVisible();
@@ -158,6 +165,11 @@ describe('Compare', () => {
   test('the best value of a row is marked', async () => {
     await renderComparison();
     expect(screen.getByLabelText('Ferrer: 14, best')).toBeVisible();
+  });
+
+  test('the verdict names who is best in the most skills', async () => {
+    await renderComparison();
+    expect(screen.getByText('Ferrer is best in 1 of 8 skills')).toBeVisible();
   });
 
   test('removing one of two asks for another', async () => {
