@@ -1,14 +1,11 @@
 import { SCENARIO_PLAYERS } from '../../dev/fakeGameServer/scenario.js';
 import { SKILLS } from '../../functions/domain/skills.js';
+import { goBack } from '../support/account.js';
 import { expect, test } from '../support/fixtures.js';
 import { advanceAndSync, getPlannerSteps, setProjectionWeeks } from '../support/forecast.js';
 import { openPlayer } from '../support/squad.js';
 
 const FULL_LENGTH = { isFullLength: true };
-
-function goBack(page, t) {
-  return page.getByRole('button', { name: t('common.back'), exact: true }).click();
-}
 
 function closeSheet(page, t) {
   return page.getByRole('button', { name: t('common.close'), exact: true }).click();
@@ -56,6 +53,10 @@ test('forecast and planner with premium', async ({ page, app, network, t, captur
   await page.getByTestId('open-planner').click();
   await expect(page.getByTestId('planner-outcome')).toBeVisible();
   await capture('planner-empty');
+
+  await page.getByRole('button', { name: t('forecast.planner.targets.add') }).click();
+  await capture('planner-target-picker');
+  await closeSheet(page, t);
 
   const planner = getPlannerSteps(page, t);
   await planner.addBlock('passing');

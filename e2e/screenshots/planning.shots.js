@@ -6,6 +6,11 @@ import { createTask } from '../../functions/domain/tasks/index.js';
 import { expect, test } from '../support/fixtures.js';
 
 const EVENING_HOUR = 18;
+const UNAVAILABLE_ERROR = {
+  code: 503,
+  status: 'UNAVAILABLE',
+  message: 'Query rejected by the test.',
+};
 
 const isQueryUrl = (url) => url.pathname.endsWith(':runQuery');
 
@@ -55,8 +60,8 @@ test('formation assistant', async ({ page, app, game, network, t, capture }) => 
   await capture('formation-saved-empty');
   await getButton(page, t('common.close')).click();
   await getButton(page, t('formation.save')).click();
-  await page.getByRole('textbox', { name: t('formation.name.label') }).fill('Wednesday friendly');
   await capture('formation-name');
+  await page.getByRole('textbox', { name: t('formation.name.label') }).fill('Wednesday friendly');
   await getButton(page, t('common.save')).click();
   await expect(page.getByTestId('formation-name')).toBeHidden();
 
@@ -128,7 +133,7 @@ test('to-do list before it has loaded', async ({ page, app, t, capture }) => {
   });
   await page.route(isQueryUrl, async (route) => {
     await released;
-    await route.abort();
+    await route.fulfill({ status: UNAVAILABLE_ERROR.code, json: { error: UNAVAILABLE_ERROR } });
   });
   await app.signInToNewClub({ template: 'newcomer' });
   await page.getByTestId('open-tasks').click();

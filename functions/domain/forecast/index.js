@@ -24,4 +24,10 @@ export { PROJECTION_WEEKS, getProjectedPops, isProjectionRaised } from './projec
 export { estimateTalent } from './talent.js';
 export { getTrainingPlan, getUsualIntensity, resolveTrainingPlan } from './trainingPlan.js';
 export { REQUIRED_POSITIONS, getTrainingShare } from './trainingShare.js';
-export { getLeadingSkill, getNextPop, groupPopsByWeek, listUpcomingPops } from './upcomingPops.js';
+export {
+  getLeadingSkill,
+  getNextPop,
+  groupPopsByWeek,
+  isSoonestPop,
+  listUpcomingPops,
+} from './upcomingPops.js';

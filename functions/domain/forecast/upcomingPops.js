@@ -21,6 +21,13 @@ export function getNextPop(forecast) {
   return minBy(pops, getPopTrainingNumber) ?? null;
 }
 
+/** Whether `skill` pops within 52 weeks, and no other skill at an earlier training. */
+export function isSoonestPop(forecast, skill) {
+  const nextPop = getNextPop(forecast);
+  if (!nextPop || forecast[skill].weeksUntilPop === null) return false;
+  return getPopTrainingNumber(forecast[skill]) === getPopTrainingNumber(nextPop);
+}
+
 /**
  * The skill that a player's forecast leads with: the selected one while it grows, since a manager
  * waits for that pop; else the next to pop; else the selected or the highest one.

@@ -1,20 +1,20 @@
 import { Fragment, memo, useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, Line, Path, Rect, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, Line, Path, Rect } from 'react-native-svg';
 import { PROJECTION_WEEKS } from '../../../functions/domain/forecast/index.js';
-import { Row, Text } from '../../components';
-import { colors, radii, spacing, typography, withAlpha } from '../../theme';
+import { colors, radii, spacing, withAlpha } from '../../theme';
 import { CHART_HEIGHT, layOutChart } from './chartLayout';
+import { AxisLabel, ChartLegend, LevelGrid, LINE_WIDTH } from './chartParts';
 
-const LINE_WIDTH = 2.5;
 const CHANGE_RADIUS = 4;
 const MARKER_SIZE = 24;
 const RANGE_COLOR = withAlpha(colors.accent, 0.16);
-const LABEL_STYLE = {
-  fill: colors.secondary,
-  fontFamily: typography.small.fontFamily,
-  fontSize: typography.small.fontSize,
+const LEGEND_SWATCHES = {
+  pop: { shape: 'dot', color: colors.positive },
+  drop: { shape: 'dot', color: colors.negative },
+  projection: { shape: 'line', color: colors.accent },
+  range: { shape: 'area', color: withAlpha(colors.accent, 0.3) },
 };
 const LABEL_Y = CHART_HEIGHT - spacing.sm;
 
@@ -23,35 +23,21 @@ function Axes({ layout: { plot, gridLevels, birthdays, getX, getY } }) {
   const verticalLine = { y1: plot.top - spacing.sm, y2: plot.bottom + spacing.sm };
   return (
     <>
-      {gridLevels.map((level) => (
-        <Fragment key={level}>
-          <Line
-            x1={plot.left}
-            x2={plot.right}
-            y1={getY(level)}
-            y2={getY(level)}
-            stroke={colors.divider}
-            strokeDasharray="3 4"
-          />
-          <SvgText {...LABEL_STYLE} x={0} y={getY(level) + spacing.xs}>
-            {level}
-          </SvgText>
-        </Fragment>
-      ))}
+      <LevelGrid levels={gridLevels} getY={getY} left={plot.left} right={plot.right} />
       {birthdays.map(({ x, age, isLabelled }) => (
         <Fragment key={age}>
           <Line {...verticalLine} x1={x} x2={x} stroke={colors.divider} />
           {isLabelled && (
-            <SvgText {...LABEL_STYLE} x={x} y={LABEL_Y} textAnchor="middle">
+            <AxisLabel x={x} y={LABEL_Y} textAnchor="middle">
               {t('forecast.chart.age', { age })}
-            </SvgText>
+            </AxisLabel>
           )}
         </Fragment>
       ))}
       <Line {...verticalLine} x1={getX(0)} x2={getX(0)} stroke={colors.fieldBorder} />
-      <SvgText {...LABEL_STYLE} fill={colors.text} x={getX(0)} y={LABEL_Y} textAnchor="middle">
+      <AxisLabel tone="text" x={getX(0)} y={LABEL_Y} textAnchor="middle">
         {t('forecast.now')}
-      </SvgText>
+      </AxisLabel>
     </>
   );
 }
@@ -91,24 +77,17 @@ const Plot = memo(function Plot({ layout, width }) {
 
 const Legend = memo(function Legend({ layout: { changes, ranges } }) {
   const { t } = useTranslation();
-  const entries = [
+  const keys = [
     changes.some(({ isPop }) => isPop) && 'pop',
     changes.some(({ isPop }) => !isPop) && 'drop',
     'projection',
     ranges.length > 0 && 'range',
   ].filter(Boolean);
-  return (
-    <Row aria-hidden wrap gap="md" justify="center" style={styles.legend}>
-      {entries.map((entry) => (
-        <Row key={entry} gap="xs">
-          <View style={styles[entry]} />
-          <Text variant="small" tone="secondary">
-            {t(`forecast.chart.legend.${entry}`)}
-          </Text>
-        </Row>
-      ))}
-    </Row>
-  );
+  const entries = keys.map((key) => ({
+    ...LEGEND_SWATCHES[key],
+    label: t(`forecast.chart.legend.${key}`),
+  }));
+  return <ChartLegend entries={entries} />;
 });
 
 /** One skill's `history` and projection, with a marker `weeks` ahead. */
@@ -154,7 +133,6 @@ export function ForecastChart({ history, skillForecast, weeks }) {
   );
 }
 
-const dot = { width: 2 * CHANGE_RADIUS, height: 2 * CHANGE_RADIUS, borderRadius: radii.round };
 const styles = StyleSheet.create({
   chart: { height: CHART_HEIGHT },
   marker: {
@@ -172,9 +150,4 @@ const styles = StyleSheet.create({
     borderRadius: radii.round,
     backgroundColor: colors.text,
   },
-  legend: { rowGap: spacing.xs },
-  pop: { ...dot, backgroundColor: colors.positive },
-  drop: { ...dot, backgroundColor: colors.negative },
-  projection: { width: spacing.sm, height: LINE_WIDTH, backgroundColor: colors.accent },
-  range: { width: spacing.md, height: spacing.sm, backgroundColor: withAlpha(colors.accent, 0.3) },
 });

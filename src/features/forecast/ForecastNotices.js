@@ -3,7 +3,7 @@ import CalendarX from 'lucide-react-native/icons/calendar-x';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useTranslation } from 'react-i18next';
-import { AGEING_AGE } from '../../../functions/domain/forecast/index.js';
+import { AGEING_AGE, PROJECTION_WEEKS } from '../../../functions/domain/forecast/index.js';
 import { Banner } from '../../components';
 import { useForecastText } from './useForecastText';
 
@@ -26,6 +26,7 @@ export function ForecastNotices({ skillForecast, trainingPlan }) {
   const { t } = useTranslation();
   const { formatTraining } = useForecastText();
   const { age, missedWeeks, weeksUntilPop } = skillForecast;
+  const hasRange = weeksUntilPop !== null && weeksUntilPop <= PROJECTION_WEEKS;
   return (
     <>
       {missedWeeks > 0 && (
@@ -47,7 +48,7 @@ export function ForecastNotices({ skillForecast, trainingPlan }) {
           message={t('forecast.notices.listed', { training: formatTraining(trainingPlan) })}
         />
       ) : (
-        weeksUntilPop !== null && <ProgressNotice skillForecast={skillForecast} />
+        hasRange && <ProgressNotice skillForecast={skillForecast} />
       )}
     </>
   );

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import {
   AGEING_AGE,
   getLeadingSkill,
+  isSoonestPop,
   resolveTrainingPlan,
 } from '../../../functions/domain/forecast/index.js';
 import { Card, DividedList, ListRow } from '../../components';
@@ -65,6 +66,7 @@ export function ForecastSection({ player }) {
       <NextPopCard
         skillForecast={skillForecast}
         trainingPlan={trainingPlan}
+        isSoonest={isSoonestPop(forecast, skill)}
         onPress={explainShownSkill}
       />
       <ForecastNotices skillForecast={skillForecast} trainingPlan={trainingPlan} />

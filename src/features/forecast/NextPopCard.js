@@ -1,17 +1,16 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Trophy from 'lucide-react-native/icons/trophy';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { Card, Column, Icon, ProgressRing, Row, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { SOURCE_LOOKS } from './sourceLooks';
 import { useForecastText } from './useForecastText';
 
 const MAX_LARGE_FIGURE_LENGTH = 3;
-const MIN_REGULAR_WIDTH = 375;
 const LAYOUTS = {
   regular: { ringSize: 84, gap: 'lg', headlineVariant: 'figureLarge' },
-  compact: { ringSize: 68, gap: 'md', headlineVariant: 'figure' },
+  narrow: { ringSize: 68, gap: 'md', headlineVariant: 'figure' },
 };
 const IDLE_RINGS = {
   atCap: { icon: Trophy, tone: 'warning', progress: 1 },
@@ -32,7 +31,7 @@ function PopRing({ skillForecast, size }) {
     );
   }
   const percent = formatPercent(progress);
-  const figure = isProgressKnown || status === 'due' ? percent : `~${percent}`;
+  const figure = isProgressKnown || status === 'due' ? percent : `≈${percent}`;
   return (
     <ProgressRing
       progress={progress}
@@ -50,15 +49,16 @@ function PopRing({ skillForecast, size }) {
   );
 }
 
-/** The answer of the Forecast segment: when one skill pops. Pressing it explains the estimate. */
-export function NextPopCard({ skillForecast, trainingPlan, onPress }) {
+/** When one skill pops. `isSoonest` says that no other skill pops earlier. Pressing it explains the estimate. */
+export function NextPopCard({ skillForecast, trainingPlan, isSoonest, onPress }) {
   const { t } = useTranslation();
   const text = useForecastText();
   const { source, weeksUntilPop } = skillForecast;
-  const layout =
-    useWindowDimensions().width < MIN_REGULAR_WIDTH ? LAYOUTS.compact : LAYOUTS.regular;
+  const isNarrow = useIsNarrowScreen();
+  const layout = isNarrow ? LAYOUTS.narrow : LAYOUTS.regular;
   const hasPop = weeksUntilPop !== null;
   const { icon, tone } = SOURCE_LOOKS[source];
+  const step = hasPop ? text.formatStep(skillForecast) : text.formatLevel(skillForecast);
   return (
     <Card
       variant="highlighted"
@@ -70,9 +70,7 @@ export function NextPopCard({ skillForecast, trainingPlan, onPress }) {
         <PopRing skillForecast={skillForecast} size={layout.ringSize} />
         <Column flex gap="xxs">
           <Text variant="label" tone="accent">
-            {hasPop
-              ? t('forecast.nextPop', { step: text.formatStep(skillForecast) })
-              : text.formatLevel(skillForecast)}
+            {isSoonest && !isNarrow ? t('forecast.nextPop', { step }) : step}
           </Text>
           <Text variant={layout.headlineVariant}>
             {text.formatVerdict(skillForecast, 'headline')}

@@ -17,12 +17,13 @@ import {
   Sheet,
   Text,
 } from '../../components';
+import { useFormat } from '../../hooks/useFormat';
 import { useAllPlayers } from '../club/useClub';
 import { HiddenHistoryNotice, useOpenHistoryPlans } from './HiddenHistoryNotice';
 import { useForecastText } from './useForecastText';
 import { useVisibleRows } from './useVisibleRows';
 
-const RING_SIZE = 64;
+const RING_SIZE = 68;
 const OUTCOME_LOOKS = {
   withinRange: { tone: 'positive', icon: Check },
   early: { tone: 'accent' },
@@ -78,6 +79,7 @@ function RecordList({ pops, players, onOpenPlans }) {
 /** How many of the club's latest pops came within the range predicted at the time. */
 export function PredictionRecordCard() {
   const { t } = useTranslation();
+  const { formatPercent } = useFormat();
   const players = useAllPlayers();
   const { pops, hitCount } = useMemo(() => buildPredictionRecord(players), [players]);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -96,6 +98,7 @@ export function PredictionRecordCard() {
       </Card>
     );
   }
+  const hitRate = hitCount / pops.length;
   const summary = t('forecast.record.summary', { hitCount, count: pops.length });
   return (
     <>
@@ -105,14 +108,9 @@ export function PredictionRecordCard() {
         testID="prediction-record"
       >
         <Row gap="md">
-          <ProgressRing
-            progress={hitCount / pops.length}
-            tone="positive"
-            size={RING_SIZE}
-            label={summary}
-          >
+          <ProgressRing progress={hitRate} tone="positive" size={RING_SIZE} label={summary}>
             <Text variant="figureSmall" maxFontSizeMultiplier={1}>
-              {hitCount}
+              {formatPercent(hitRate)}
             </Text>
           </ProgressRing>
           <Column flex gap="xxs">

@@ -2,12 +2,12 @@ import { useNavigation } from '@react-navigation/native';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import { useTranslation } from 'react-i18next';
 import { DividedList, EmptyState } from '../../components';
-import { PopRow } from './PopRow';
+import { getTimingTone, PopRow } from './PopRow';
 import { useForecastText } from './useForecastText';
 import { UPCOMING_WEEK_COUNT } from './useUpcomingPops';
 
-/** Rows of `{player, pop}` that open the player. With `hasRange` each also names its likely range. */
-export function UpcomingPopList({ entries, hasRange = false }) {
+/** Rows of `{player, pop}` with the pop's likely range. Each opens its player. */
+export function UpcomingPopList({ entries }) {
   const navigation = useNavigation();
   const { formatStep, formatRange } = useForecastText();
   return (
@@ -15,9 +15,11 @@ export function UpcomingPopList({ entries, hasRange = false }) {
       {entries.map(({ player, pop }) => (
         <PopRow
           key={`${player.id}-${pop.skill}`}
-          skillForecast={pop}
+          timing={formatRange(pop)}
+          tone={getTimingTone(pop.latestWeeks)}
+          progress={pop.progress}
           title={player.name}
-          subtitle={hasRange ? `${formatStep(pop)} · ${formatRange(pop)}` : formatStep(pop)}
+          subtitle={formatStep(pop)}
           onPress={() => navigation.navigate('PlayerDetail', { playerId: player.id })}
         />
       ))}

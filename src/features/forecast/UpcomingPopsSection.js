@@ -91,7 +91,7 @@ function WeekCard({ weeks, entries }) {
   );
   return (
     <Card title={formatTrainingDate(weeks)} accessory={popCount}>
-      <UpcomingPopList entries={entries} hasRange />
+      <UpcomingPopList entries={entries} />
     </Card>
   );
 }

@@ -1,3 +1,4 @@
+import round from 'lodash/round';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
@@ -5,12 +6,11 @@ import {
   explainForecast,
 } from '../../../functions/domain/forecast/index.js';
 import {
-  Badge,
   Button,
   Card,
   Column,
   DividedList,
-  ListRow,
+  Icon,
   ProgressBar,
   Row,
   Sheet,
@@ -26,22 +26,49 @@ import { useVisibleRows } from './useVisibleRows';
 
 const COLLAPSED_POP_COUNT = 5;
 
-function Arithmetic({ skillForecast: { weeksPerPop, weeksSinceLastPop, isProgressKnown } }) {
+function WeekTiles({ skillForecast: { weeksPerPop, weeksSinceLastPop, isProgressKnown } }) {
   const { t } = useTranslation();
   const { formatNumber } = useFormat();
+  const weeksLeft = Math.max(0, weeksPerPop - weeksSinceLastPop);
   return (
-    <Row align="stretch">
-      <StatTile value={formatNumber(weeksPerPop, 1)} label={t('forecast.why.weeksNeeded')} />
-      <StatTile
-        value={formatNumber(weeksSinceLastPop, 1)}
-        label={t(isProgressKnown ? 'forecast.why.weeksDone' : 'forecast.why.weeksAssumed')}
-      />
-      <StatTile
-        value={formatNumber(Math.max(0, weeksPerPop - weeksSinceLastPop), 1)}
-        label={t('forecast.why.weeksLeft')}
-        tone="accent"
-      />
-    </Row>
+    <Column>
+      <Row align="stretch">
+        <StatTile value={formatNumber(weeksPerPop, 1)} label={t('forecast.why.weeksNeeded')} />
+        <StatTile
+          value={formatNumber(weeksSinceLastPop, 1)}
+          label={t(isProgressKnown ? 'forecast.why.weeksDone' : 'forecast.why.weeksAssumed')}
+        />
+        <StatTile
+          value={formatNumber(weeksLeft, 1)}
+          label={t('forecast.why.weeksLeft')}
+          tone="accent"
+        />
+      </Row>
+      {!Number.isInteger(round(weeksLeft, 1)) && (
+        <Text variant="caption" tone="secondary">
+          {t('forecast.why.rounding')}
+        </Text>
+      )}
+    </Column>
+  );
+}
+
+function SourceCard({ skillForecast }) {
+  const { t } = useTranslation();
+  const { formatSource } = useForecastText();
+  const { source } = skillForecast;
+  return (
+    <Card>
+      <Column gap="xs">
+        <Row>
+          <Icon {...SOURCE_LOOKS[source]} size="iconSmall" />
+          <Text variant="bodyStrong">{formatSource(skillForecast)}</Text>
+        </Row>
+        <Text variant="caption" tone="secondary">
+          {t(`forecast.why.sources.${source}`)}
+        </Text>
+      </Column>
+    </Card>
   );
 }
 
@@ -116,7 +143,7 @@ function AssumedTraining({ skillForecast: { skill, share, missedWeeks }, trainin
   );
 }
 
-function PopList({ pops, onOpenPlans }) {
+function PopList({ pops, skillForecast: { source, sampleSize }, onOpenPlans }) {
   const { t } = useTranslation();
   const [isExpanded, setIsExpanded] = useState(false);
   const visiblePops = useVisibleRows(pops);
@@ -133,6 +160,11 @@ function PopList({ pops, onOpenPlans }) {
 
   return (
     <Card title={t('forecast.why.popsTitle')}>
+      {source === 'own' && sampleSize < pops.length && (
+        <Text variant="caption" tone="secondary">
+          {t('forecast.why.sampledPops', { sampleSize, total: pops.length })}
+        </Text>
+      )}
       {listedPops.length > 0 && (
         <DividedList>
           {listedPops.map((pop) => (
@@ -163,7 +195,6 @@ function PopList({ pops, onOpenPlans }) {
 }
 
 function Explanation({ forecast, skill, trainingPlan, onOpenPlans }) {
-  const { t } = useTranslation();
   const text = useForecastText();
   const skillForecast = forecast[skill];
   const { paces, pops } = explainForecast(forecast, skill);
@@ -175,19 +206,15 @@ function Explanation({ forecast, skill, trainingPlan, onOpenPlans }) {
           <Text variant="label" tone="accent">
             {`${text.formatStep(skillForecast)} · ${text.formatVerdict(skillForecast, 'headline')}`}
           </Text>
-          <Arithmetic skillForecast={skillForecast} />
-          <ListRow
-            leading={<Badge {...SOURCE_LOOKS[skillForecast.source]} />}
-            title={text.formatSource(skillForecast)}
-            subtitle={t(`forecast.why.sources.${skillForecast.source}`)}
-          />
+          <WeekTiles skillForecast={skillForecast} />
+          <SourceCard skillForecast={skillForecast} />
           <PaceComparison paces={paces} skillForecast={skillForecast} />
           <AssumedTraining skillForecast={skillForecast} trainingPlan={trainingPlan} />
         </>
       ) : (
         <Text tone="secondary">{text.formatTiming(skillForecast, trainingPlan)}</Text>
       )}
-      <PopList pops={pops} onOpenPlans={onOpenPlans} />
+      <PopList pops={pops} skillForecast={skillForecast} onOpenPlans={onOpenPlans} />
     </>
   );
 }

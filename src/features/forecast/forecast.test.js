@@ -1,5 +1,6 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import * as forecastModule from '../../../functions/domain/forecast/forecastPlayer.js';
+import { buildCommunityTable } from '../../../functions/domain/forecast/index.js';
 import { decodeHistory } from '../../../functions/domain/history/encoding.js';
 import {
   LAST_TRAINING_WEEK,
@@ -10,7 +11,6 @@ import {
   renderApp,
 } from '../../../test/app';
 import { createCommunityPops } from '../../../test/fixtures/forecast.js';
-import { buildCommunityTable } from '../../../functions/domain/forecast/index.js';
 import * as otherSkillsModule from './OtherSkillsCard';
 
 const OWN_POPS = { passing: [1, 5, 9] };
@@ -48,7 +48,7 @@ describe('next pop', () => {
   test('leads with the trained skill, its date and its range', async () => {
     await renderForecast({ pops: OWN_POPS });
     expect(screen.getByTestId('next-pop')).toHaveTextContent(
-      /Passing 10 → 11Likely in 4 weeksThu,? 4 Feb · 3–5 weeks/,
+      /Passing 10 → 11Likely in 4 weeksThu,? 4 Feb · 3–\u20605 weeks/,
     );
   });
 
@@ -89,6 +89,13 @@ describe('next pop', () => {
     expect(screen.getByTestId('next-pop')).toHaveTextContent(
       /Not being trainedHe has no training assigned/,
     );
+  });
+
+  test('says "Next pop" only of the skill that pops first', async () => {
+    await renderForecast({ pops: { passing: [9] } });
+    expect(getNextPopCard().getByText(/^Next pop · Passing/)).toBeOnTheScreen();
+    await pressElement(screen.getByRole('radio', { name: 'Pace' }));
+    expect(getNextPopCard().getByText(/^Pace \d+ → \d+$/)).toBeOnTheScreen();
   });
 
   test('lists every other skill', async () => {
@@ -170,6 +177,10 @@ describe('why this estimate', () => {
     );
   });
 
+  test('says how many of his pops his own rate uses', async () => {
+    expect(await openWhySheet()).toHaveTextContent(/His own rate uses 2 of these 3\./);
+  });
+
   test('names the training assumed', async () => {
     expect(await openWhySheet()).toHaveTextContent(
       /Advanced training in passingEvery week, at intensity 96/,
@@ -194,6 +205,13 @@ describe('upcoming pops', () => {
     await renderUpcomingPops([buildPlayer({ pops: OWN_POPS })]);
     await pressElement(within(screen.getByTestId('training-screen')).getByText(/Passing 10 → 11/));
     expect(screen.getByTestId('next-pop')).toBeOnTheScreen();
+  });
+
+  test('shows the likely range of a pop', async () => {
+    await renderUpcomingPops([buildPlayer({ pops: OWN_POPS })]);
+    expect(screen.getByTestId('training-screen')).toHaveTextContent(
+      /Passing 10 → 113–\u20605 weeks/,
+    );
   });
 
   test('shows the prediction record', async () => {

@@ -4,8 +4,17 @@ import { PROJECTION_WEEKS } from '../../../functions/domain/forecast/index.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useClub } from '../club/useClub';
 
+const NO_BREAK_SPACE = '\u00A0';
+const WORD_JOINER = '\u2060';
+
+/** Keeps `text` on one line. Without `WORD_JOINER` a line may also break after an en dash. */
 function preventLineBreaks(text) {
-  return text.replace(/ /g, '\u00A0');
+  return text.replaceAll(' ', NO_BREAK_SPACE).replaceAll('–', `–${WORD_JOINER}`);
+}
+
+/** Keeps each number in `text` on the same line as the word after it. */
+function joinNumbersToUnits(text) {
+  return text.replace(/(\d) /g, `$1${NO_BREAK_SPACE}`);
 }
 
 /** The wording of a skill forecast, shared by every screen that shows one. */
@@ -57,12 +66,10 @@ export function useForecastText() {
 
   /** "Likely in 3 weeks" for `style` 'headline', "3 weeks" for 'pill'. */
   function formatVerdict({ status, weeksUntilPop }, style) {
-    if (status === 'growing' && weeksUntilPop > PROJECTION_WEEKS) {
-      return t(`forecast.verdicts.${style}.distant`, { weeks: PROJECTION_WEEKS });
-    }
-    if (status === 'growing')
-      return t(`forecast.verdicts.${style}.growing`, { count: weeksUntilPop });
-    return t(`forecast.verdicts.${style}.${status}`);
+    const isDistant = status === 'growing' && weeksUntilPop > PROJECTION_WEEKS;
+    const verdict = isDistant ? 'distant' : status;
+    const values = { count: weeksUntilPop ?? 0, weeks: PROJECTION_WEEKS };
+    return joinNumbersToUnits(t(`forecast.verdicts.${style}.${verdict}`, values));
   }
 
   function formatSource({ source, sampleSize }) {

@@ -23,7 +23,7 @@ export function FormationNameSheet({ title, initialName = '', onSubmit, onClose 
 
   function submitForm() {
     setWasSubmitted(true);
-    if (!nameError) run(name.trim());
+    if (!nameError && isOnline && !isPending) run(name.trim());
   }
 
   return (
@@ -44,6 +44,7 @@ export function FormationNameSheet({ title, initialName = '', onSubmit, onClose 
           t(`formation.name.errors.${nameError}`, { limit: LIMITS.formationNameLength })
         }
         returnKeyType="done"
+        onSubmitEditing={submitForm}
       />
       {errorMessage && <Banner tone="negative" message={errorMessage} />}
       <Button

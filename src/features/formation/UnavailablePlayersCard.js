@@ -17,7 +17,6 @@ export function UnavailablePlayersCard({ players }) {
             <ListRow
               key={player.id}
               leading={<Icon {...iconProps} />}
-
               title={player.name}
               subtitle={label}
             />

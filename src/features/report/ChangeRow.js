@@ -1,5 +1,6 @@
 import { StyleSheet } from 'react-native';
 import { Column, ListRow, Row, Text, Touchable } from '../../components';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { ChangePill } from './ChangePill';
 import { useChangeText } from './useChangeText';
@@ -7,10 +8,11 @@ import { useChangeText } from './useChangeText';
 /** A senior or a junior with his `changes`. Several, or a span of weeks, get a line each below his name. */
 export function ChangeRow({ name, changes, weekCount, leading, onPress }) {
   const { formatChange, formatStep } = useChangeText();
+  const isNarrow = useIsNarrowScreen();
   const renderPill = (change) => (
     <ChangePill
       delta={change.delta}
-      label={weekCount === 1 ? formatChange(change) : undefined}
+      label={weekCount === 1 && !isNarrow ? formatChange(change) : undefined}
       weekCount={weekCount}
     />
   );
@@ -36,7 +38,7 @@ export function ChangeRow({ name, changes, weekCount, leading, onPress }) {
         <Column flex gap="xs">
           <Text variant="bodyStrong">{name}</Text>
           {changes.map((change) => (
-            <Row key={change.skill ?? 'level'} wrap gap="xs" justify="space-between">
+            <Row key={change.skill ?? 'level'} gap="xs" justify="space-between">
               <Text variant="caption" tone="secondary">
                 {formatStep(change)}
               </Text>

@@ -3,13 +3,13 @@ import sumBy from 'lodash/sumBy';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import { useTranslation } from 'react-i18next';
-import { Badge, Card, Column, Icon, Pill, Row, Text } from '../../components';
+import { Badge, Card, Column, Icon, Pill, Row, Skeleton, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { openRoute } from '../../navigation/openRoute';
 import { useClub } from '../club/useClub';
 import { PopHeadline } from './PopHeadline';
 import { useChangeText } from './useChangeText';
-import { useWeeklyReport } from './useWeeklyReport';
+import { useIsBackfilling, useWeeklyReport } from './useWeeklyReport';
 
 const PREVIEW_COUNT = 2;
 
@@ -48,6 +48,8 @@ function ChangePreview({ report }) {
 function NoChangesYet({ nextTrainingDate, note }) {
   const { t } = useTranslation();
   const { formatDate } = useFormat();
+  const isBackfilling = useIsBackfilling();
+  if (isBackfilling) return <Skeleton isCompact count={1} />;
   return (
     <Row gap="md">
       <Badge icon={CalendarClock} />

@@ -2,12 +2,12 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock';
 import TrendingDown from 'lucide-react-native/icons/trending-down';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Card, EmptyState, Pill, SegmentedControl, Text } from '../../components';
+import { Card, EmptyState, Pill, SegmentedControl, Skeleton, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useClub } from '../club/useClub';
 import { ChangeList } from './ChangeList';
 import { PopHeadline } from './PopHeadline';
-import { useReportWeeks, useWeeklyReport } from './useWeeklyReport';
+import { useIsBackfilling, useReportWeeks, useWeeklyReport } from './useWeeklyReport';
 import { formatWeek, WeekPicker } from './WeekPicker';
 
 const GROUP_NAMES = ['seniors', 'juniors'];
@@ -37,9 +37,11 @@ export function ReportSection({ week, onWeekChange }) {
   const club = useClub();
   const weeks = useReportWeeks();
   const report = useWeeklyReport(weeks.includes(week) ? week : weeks[0]);
+  const isBackfilling = useIsBackfilling();
   const [groupName, setGroupName] = useState('seniors');
 
   if (weeks.length === 0) {
+    if (isBackfilling) return <Skeleton />;
     return (
       <EmptyState
         icon={CalendarClock}

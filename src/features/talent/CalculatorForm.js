@@ -51,6 +51,17 @@ export function JuniorPicker({ selectedJunior, onSelect }) {
 /** The three fields in one row, so that the result stays visible above the keyboard. */
 export function CalculatorFields({ texts, invalidFields, onChange }) {
   const { t } = useTranslation();
+  const [editedField, setEditedField] = useState(null);
+
+  // The "1" of an age of 17 is not an error while the user is still typing.
+  const isUnfinished = (field, { min }) =>
+    field === editedField && texts[field].length < String(min).length;
+
+  function changeField(field, text) {
+    setEditedField(field);
+    onChange(field, text);
+  }
+
   return (
     <Row align="flex-start">
       {Object.entries(CALCULATOR_LIMITS).map(([field, limits]) => (
@@ -62,8 +73,13 @@ export function CalculatorFields({ texts, invalidFields, onChange }) {
           returnKeyType="done"
           maxLength={MAX_TEXT_LENGTH}
           hint={t('talent.calculator.limits', limits)}
-          error={invalidFields.includes(field) && t('talent.calculator.invalid', limits)}
-          onChangeText={(text) => onChange(field, text)}
+          error={
+            invalidFields.includes(field) &&
+            !isUnfinished(field, limits) &&
+            t('talent.calculator.invalid', limits)
+          }
+          onChangeText={(text) => changeField(field, text)}
+          onBlur={() => setEditedField(null)}
           style={styles.field}
         />
       ))}

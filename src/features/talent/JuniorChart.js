@@ -3,10 +3,11 @@ import range from 'lodash/range';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import Svg, { Circle, G, Line, Polygon, Polyline, Text as SvgText } from 'react-native-svg';
+import Svg, { Circle, G, Line, Polygon, Polyline } from 'react-native-svg';
 import { MAX_LEVEL } from '../../../functions/domain/skills.js';
 import { getFittedLevel } from '../../../functions/domain/talent/index.js';
-import { colors, getTint, typography } from '../../theme';
+import { colors, getTint } from '../../theme';
+import { AxisLabel, LevelGrid, LINE_WIDTH } from '../forecast/chartParts';
 
 const HEIGHT = 190;
 const MARGINS = { top: 10, right: 12, bottom: 28, left: 28 };
@@ -14,11 +15,6 @@ const MAX_GRID_INTERVALS = 5;
 const DOT_RADIUS = 3.5;
 const LABEL_OFFSET = 4;
 const MIN_LABEL_DISTANCE = 64;
-const AXIS_TEXT = {
-  fill: colors.secondary,
-  fontFamily: typography.small.fontFamily,
-  fontSize: typography.small.fontSize,
-};
 
 /** Maps weeks and levels to points. The level axis holds `levels` with one level of room. */
 function createScale({ width, firstWeek, lastWeek, levels }) {
@@ -35,27 +31,6 @@ function createScale({ width, firstWeek, lastWeek, levels }) {
   };
 }
 
-function Grid({ scale, width }) {
-  return scale.gridLevels.map((level) => {
-    const y = scale.getY(level);
-    return (
-      <G key={level}>
-        <Line
-          x1={MARGINS.left}
-          x2={width}
-          y1={y}
-          y2={y}
-          stroke={colors.track}
-          strokeDasharray={[3, 4]}
-        />
-        <SvgText {...AXIS_TEXT} x={0} y={y + LABEL_OFFSET}>
-          {level}
-        </SvgText>
-      </G>
-    );
-  });
-}
-
 /** The first and the last label always show; the one between them only where it has room. */
 function WeekLabels({ labels, scale }) {
   const [firstX, lastX] = [labels[0], labels.at(-1)].map(({ week }) => scale.getX(week));
@@ -64,9 +39,9 @@ function WeekLabels({ labels, scale }) {
     const anchor = { [labels.length - 1]: 'end', 0: 'start' }[index] ?? 'middle';
     if (anchor === 'middle' && Math.min(x - firstX, lastX - x) < MIN_LABEL_DISTANCE) return null;
     return (
-      <SvgText key={week} {...AXIS_TEXT} x={x} y={HEIGHT - LABEL_OFFSET} textAnchor={anchor}>
+      <AxisLabel key={week} x={x} y={HEIGHT - LABEL_OFFSET} textAnchor={anchor}>
         {text}
-      </SvgText>
+      </AxisLabel>
     );
   });
 }
@@ -95,7 +70,7 @@ function Projection({ scale, start, graduation }) {
         x2={x}
         y2={y}
         stroke={colors.accent}
-        strokeWidth={2.5}
+        strokeWidth={LINE_WIDTH}
         strokeDasharray={[5, 5]}
       />
       <Circle cx={x} cy={y} r={3 * DOT_RADIUS} fill={getTint('accent')} />
@@ -118,7 +93,7 @@ function Trend({ scale, history, line, graduation }) {
         x2={end.x}
         y2={end.y}
         stroke={colors.accent}
-        strokeWidth={2.5}
+        strokeWidth={LINE_WIDTH}
         strokeLinecap="round"
       />
     </G>
@@ -164,7 +139,12 @@ export function JuniorChart({ history, line, graduation, isFormer, summary }) {
     >
       {width > 0 && (
         <Svg width={width} height={HEIGHT}>
-          <Grid scale={scale} width={width} />
+          <LevelGrid
+            levels={scale.gridLevels}
+            getY={scale.getY}
+            left={MARGINS.left}
+            right={width}
+          />
           <WeekLabels labels={labels} scale={scale} />
           {!line && (
             <Polyline

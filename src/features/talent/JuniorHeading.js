@@ -1,6 +1,6 @@
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useTranslation } from 'react-i18next';
-import { Badge, Column, Row, StatTile, Text } from '../../components';
+import { Badge, ProfileHeading, Row, StatTile } from '../../components';
 
 function getStatus({ isFormer, promotedPlayerId }) {
   if (!isFormer) return 'current';
@@ -12,17 +12,11 @@ export function JuniorHeading({ junior }) {
   const { t } = useTranslation();
   return (
     <>
-      <Row gap="md">
-        <Badge icon={GraduationCap} size="large" />
-        <Column flex gap="xxs">
-          <Text role="heading" variant="title">
-            {junior.name}
-          </Text>
-          <Text variant="caption" tone="secondary">
-            {t(`talent.junior.statuses.${getStatus(junior)}`)}
-          </Text>
-        </Column>
-      </Row>
+      <ProfileHeading
+        badge={<Badge icon={GraduationCap} size="large" />}
+        title={junior.name}
+        subtitle={t(`talent.junior.statuses.${getStatus(junior)}`)}
+      />
       <Row align="stretch">
         <StatTile label={t('talent.junior.level')} value={junior.level} />
         <StatTile label={t('talent.junior.age')} value={junior.age} />

@@ -1,19 +1,8 @@
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
-import { Card, Row, Text } from '../../components';
-import { colors, radii, spacing } from '../../theme';
+import { Card } from '../../components';
+import { colors } from '../../theme';
+import { ChartLegend } from '../forecast/chartParts';
 import { JuniorChart } from './JuniorChart';
-
-function LegendItem({ label, swatchStyle }) {
-  return (
-    <Row>
-      <View style={swatchStyle} />
-      <Text variant="caption" tone="secondary">
-        {label}
-      </Text>
-    </Row>
-  );
-}
 
 /** The chart of a junior's `history` of two or more weeks. Without an `estimate` it has no trend. */
 export function JuniorLevelsCard({ history, estimate, isFormer }) {
@@ -29,6 +18,10 @@ export function JuniorLevelsCard({ history, estimate, isFormer }) {
   ]
     .filter(Boolean)
     .join(' ');
+  const legendEntries = [
+    { label: t('talent.chart.estimates'), shape: 'dot', color: colors.text },
+    line && { label: t('talent.chart.trend'), shape: 'line', color: colors.accent },
+  ].filter(Boolean);
   return (
     <Card title={t('talent.chart.title')} testID="junior-levels">
       <JuniorChart
@@ -38,20 +31,7 @@ export function JuniorLevelsCard({ history, estimate, isFormer }) {
         isFormer={isFormer}
         summary={summary}
       />
-      <Row wrap gap="lg">
-        <LegendItem label={t('talent.chart.estimates')} swatchStyle={styles.dot} />
-        {line && <LegendItem label={t('talent.chart.trend')} swatchStyle={styles.line} />}
-      </Row>
+      <ChartLegend entries={legendEntries} />
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  dot: {
-    width: spacing.sm,
-    height: spacing.sm,
-    borderRadius: radii.round,
-    backgroundColor: colors.text,
-  },
-  line: { width: spacing.lg, height: 3, borderRadius: radii.round, backgroundColor: colors.accent },
-});

@@ -159,6 +159,15 @@ describe('talent calculator', () => {
     expect(screen.getByLabelText('Level')).toHaveDisplayValue('19');
   });
 
+  test('reports a one-digit age only once its field loses the focus', async () => {
+    const expectedMessage = 'Enter a whole number from 16 to 21';
+    await renderCalculator(createCommunityHandler(20));
+    fireEvent.changeText(screen.getByLabelText('Age'), '1');
+    expect(screen.queryByText(expectedMessage)).toBeNull();
+    fireEvent(screen.getByLabelText('Age'), 'blur');
+    expect(screen.getByText(expectedMessage)).toBeOnTheScreen();
+  });
+
   test('fills the fields from a picked junior', async () => {
     await renderCalculator(createCommunityHandler(20));
     await pickJunior();

@@ -1,18 +1,44 @@
 import { useTranslation } from 'react-i18next';
 import { Card, Column, Pill, ProgressRing, Row, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { getEfficiencyTone } from './efficiencyTone';
+
+const RING_SIZE = 92;
+
+function FindingPills({ wastedCount, freeAdvancedCount }) {
+  const { t } = useTranslation();
+  return (
+    <Row wrap gap="xs">
+      {wastedCount > 0 ? (
+        <Pill tone="negative" label={t('training.efficiency.wasted', { count: wastedCount })} />
+      ) : (
+        <Pill tone="positive" label={t('training.efficiency.noneWasted')} />
+      )}
+      {freeAdvancedCount > 0 && (
+        <Pill
+          tone="warning"
+          label={t('training.efficiency.freeAdvanced', { count: freeAdvancedCount })}
+        />
+      )}
+    </Row>
+  );
+}
 
 export function EfficiencyCard({ audit, freeAdvancedCount, nextTrainingDate }) {
   const { t } = useTranslation();
+  const isNarrow = useIsNarrowScreen();
   const { formatDate, formatPercent } = useFormat();
   const { efficiency, usefulCount, totalCount, wastedSlots } = audit;
   const percent = formatPercent(efficiency);
+  const pills = (
+    <FindingPills wastedCount={wastedSlots.length} freeAdvancedCount={freeAdvancedCount} />
+  );
   return (
     <Card variant="highlighted" testID="training-efficiency">
       <Row gap="lg">
         <ProgressRing
-          size={92}
+          size={RING_SIZE}
           progress={efficiency}
           tone={getEfficiencyTone(efficiency)}
           label={t('training.efficiency.label', { percent })}
@@ -30,24 +56,10 @@ export function EfficiencyCard({ audit, freeAdvancedCount, nextTrainingDate }) {
               {t('training.efficiency.nextTraining', { date: formatDate(nextTrainingDate) })}
             </Text>
           </Column>
-          <Row wrap gap="xs">
-            {wastedSlots.length > 0 ? (
-              <Pill
-                tone="negative"
-                label={t('training.efficiency.wasted', { count: wastedSlots.length })}
-              />
-            ) : (
-              <Pill tone="positive" label={t('training.efficiency.noneWasted')} />
-            )}
-            {freeAdvancedCount > 0 && (
-              <Pill
-                tone="warning"
-                label={t('training.efficiency.freeAdvanced', { count: freeAdvancedCount })}
-              />
-            )}
-          </Row>
+          {!isNarrow && pills}
         </Column>
       </Row>
+      {isNarrow && pills}
     </Card>
   );
 }

@@ -8,6 +8,9 @@ import { useFormat } from '../../hooks/useFormat';
 import { sizes, spacing } from '../../theme';
 import { getEfficiencyTone } from './efficiencyTone';
 
+/** Wide enough for "100 %", so that every bar starts at the same position. */
+const SCORE_WIDTH = 48;
+
 function ScoreRow({ slot }) {
   const { t } = useTranslation();
   const { formatPercent } = useFormat();
@@ -77,6 +80,6 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
     paddingVertical: spacing.xs,
   },
-  bar: { width: '34%' },
-  score: { minWidth: sizes.touchTarget },
+  bar: { width: '24%' },
+  score: { minWidth: SCORE_WIDTH },
 });

@@ -2,13 +2,12 @@ import chunk from 'lodash/chunk';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { POSITIONS } from '../../../functions/domain/positions.js';
-import { Card, Row, Text } from '../../components';
+import { Card, Column, Row, Text } from '../../components';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { spacing } from '../../theme';
 import { POSITION_TONES } from '../squad/PositionBadge';
 
-const MIN_TILE_WIDTH = 82;
-
-function RoleTile({ role, skill }) {
+function RoleTile({ role, skill, isEqualWidth }) {
   const { t } = useTranslation();
   const skillName = skill ? t(`skills.names.${skill}`) : t('training.types.none');
   const label = t('training.types.label', {
@@ -16,37 +15,49 @@ function RoleTile({ role, skill }) {
     skill: skillName,
   });
   return (
-    <Card accessible role="group" aria-label={label} style={styles.tile}>
+    <Card
+      accessible
+      role="group"
+      aria-label={label}
+      style={[styles.tile, isEqualWidth && styles.equalWidth]}
+    >
       <Text variant="figureSmall" tone={POSITION_TONES[role]}>
         {t(`skills.positionsShort.${role}`)}
       </Text>
-      <Text variant="caption" tone={skill ? 'text' : 'secondary'}>
+      <Text
+        variant="caption"
+        tone={skill ? 'text' : 'secondary'}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+      >
         {skillName}
       </Text>
     </Card>
   );
 }
 
-/** The skill that each role trains: four tiles in a row, or two by two where they do not fit. */
+/** The skill that each role trains: four tiles in a row, or two by two on a narrow screen. */
 export function TrainingTypes({ trainingTypes }) {
+  const isNarrow = useIsNarrowScreen();
   return (
-    <Row wrap align="stretch">
-      {chunk(POSITIONS, 2).map((roles) => (
-        <Row key={roles[0]} align="stretch" style={styles.pair}>
+    <Column>
+      {chunk(POSITIONS, isNarrow ? 2 : POSITIONS.length).map((roles) => (
+        <Row key={roles[0]} align="stretch">
           {roles.map((role) => (
-            <RoleTile key={role} role={role} skill={trainingTypes[role]} />
+            <RoleTile key={role} role={role} skill={trainingTypes[role]} isEqualWidth={isNarrow} />
           ))}
         </Row>
       ))}
-    </Row>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
-  pair: { flexGrow: 1 },
+  equalWidth: { flexBasis: 0 },
   tile: {
     flexGrow: 1,
-    minWidth: MIN_TILE_WIDTH,
+    flexShrink: 1,
+    minWidth: '20%',
     alignItems: 'center',
     gap: 0,
     paddingHorizontal: spacing.xs,

@@ -3,6 +3,8 @@ import { HOUR_MS } from '../../../functions/domain/calendar.js';
 import {
   buildJunior,
   buildPlayer,
+  buildSyncResponse,
+  stayPending,
   LAST_TRAINING_WEEK,
   NOW,
   pressElement,
@@ -200,6 +202,19 @@ describe('latest training card', () => {
     await renderApp({ players });
     await pressElement(screen.getByTestId('latest-training'));
     expect(screen.getByTestId('report-totals')).toBeOnTheScreen();
+  });
+
+  test('shows a skeleton while the first weeks are backfilled', async () => {
+    const newPlayers = [buildPlayer({ weekCount: 1 })];
+    const backfill = { completedCount: 1, totalCount: 4 };
+    const sync = jest
+      .fn(stayPending)
+      .mockReturnValueOnce(buildSyncResponse({ players: newPlayers, backfill }));
+    await renderApp({ players: newPlayers, functions: { sync } });
+    await pressElement(screen.getByTestId('refresh'));
+    expect(
+      within(screen.getByTestId('latest-training')).getByLabelText('Loading'),
+    ).toBeOnTheScreen();
   });
 
   test('shows "No changes yet" after one snapshot', async () => {

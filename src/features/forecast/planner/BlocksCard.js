@@ -2,7 +2,6 @@ import Plus from 'lucide-react-native/icons/plus';
 import Repeat from 'lucide-react-native/icons/repeat';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-
 import { PLANNER_WEEKS, TALENT_SKILLS } from '../../../../functions/domain/forecast/index.js';
 import { LIMITS } from '../../../../functions/domain/limits.js';
 import { MAX_LEVEL } from '../../../../functions/domain/skills.js';
@@ -22,15 +21,15 @@ function describeSpan(t, { trainingKind }, { startWeeks, endWeeks }) {
   );
 }
 
-/** His trained skill for a first block, afterwards an outfield skill that no block has yet. */
-function suggestSkill(blocks, trainingPlan) {
+/** His trained skill or else an outfield one, preferring a skill that has no block and can still rise. */
+function suggestSkill(blocks, trainingPlan, skills) {
   const candidates = [
     trainingPlan.trainedSkill,
     ...TALENT_SKILLS.filter((skill) => skill !== 'keeper'),
-  ];
-  return candidates.find(
+  ].filter(
     (skill) => TALENT_SKILLS.includes(skill) && !blocks.some((block) => block.skill === skill),
   );
+  return candidates.find((skill) => skills[skill] < MAX_LEVEL) ?? candidates[0];
 }
 
 /** The chain of training blocks, with the weeks that each takes in `simulation`. */
@@ -106,7 +105,9 @@ export function BlocksCard({ blocks, simulation, trainingPlan, onChange }) {
           onClose={() => setEditedIndex(null)}
         >
           <BlockForm
-            initialBlock={editedBlock ?? suggestBlock(suggestSkill(blocks, trainingPlan), skills)}
+            initialBlock={
+              editedBlock ?? suggestBlock(suggestSkill(blocks, trainingPlan, skills), skills)
+            }
             skills={skills}
             onApply={replaceEditedBlock}
             onMoveEarlier={editedBlock && editedIndex > 0 ? moveEditedBlockEarlier : undefined}

@@ -128,6 +128,6 @@ export function TargetsCard({ targetLevels, simulations, onChange }) {
 
 const styles = StyleSheet.create({
   target: { paddingVertical: spacing.sm },
-  controls: { marginRight: -spacing.md },
+  controls: { marginRight: -spacing.md, marginBottom: spacing.xs },
   name: { flex: 1 },
 });

@@ -44,6 +44,12 @@ test('saves a new block', async () => {
   ]);
 });
 
+test('suggests no block for a skill at its cap', async () => {
+  await renderPlanner({ players: [buildPlayer({ skills: { passing: 18 } })] });
+  await addBlock();
+  expect(screen.getByTestId('planner-block-0')).toHaveTextContent(/Pace until/);
+});
+
 test('moves a block earlier', async () => {
   await renderPlanner(withSavedPlan);
   await pressText('Pace until 14');

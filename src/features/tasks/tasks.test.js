@@ -1,11 +1,18 @@
 import { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../functions/domain/calendar.js';
-import { createTask } from '../../functions/domain/tasks/index.js';
-import { failWith, flushEffects, NOW, pressElement, renderApp, stayPending } from '../../test/app';
-import { DateTimeField } from '../components/DateTimeField';
-import { SwipeToDelete } from '../components/SwipeToDelete';
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../../functions/domain/calendar.js';
+import { createTask } from '../../../functions/domain/tasks/index.js';
+import {
+  failWith,
+  flushEffects,
+  NOW,
+  pressElement,
+  renderApp,
+  stayPending,
+} from '../../../test/app';
+import { DateTimeField } from '../../components/DateTimeField';
+import { SwipeToDelete } from '../../components/SwipeToDelete';
 
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,

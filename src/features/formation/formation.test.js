@@ -1,7 +1,14 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
 import range from 'lodash/range';
-import { createLineUp } from '../../functions/domain/formation/index.js';
-import { buildPlayer, failWith, flushEffects, NOW, pressElement, renderApp } from '../../test/app';
+import { createLineUp } from '../../../functions/domain/formation/index.js';
+import {
+  buildPlayer,
+  failWith,
+  flushEffects,
+  NOW,
+  pressElement,
+  renderApp,
+} from '../../../test/app';
 
 const SHEET_OPENING_MS = 500;
 const WEAK_SKILLS = { pace: 2, defending: 2, technique: 2, playmaking: 2, passing: 2, striker: 2 };
@@ -124,6 +131,15 @@ describe('saving', () => {
     expect(getStoredFormations(services)).toMatchObject([
       { name: 'Sunday', shape: '4-4-2', slots: createLineUp({ players: SQUAD, shape: '4-4-2' }) },
     ]);
+  });
+
+  test('submits the name with the return key', async () => {
+    const { services } = await renderFormation();
+    await pressButton('Save formation');
+    fireEvent.changeText(screen.getByLabelText('Name'), 'Sunday');
+    fireEvent(screen.getByLabelText('Name'), 'submitEditing');
+    await flushEffects();
+    expect(getStoredFormations(services)).toMatchObject([{ name: 'Sunday' }]);
   });
 
   test('refuses a name of 41 characters', async () => {
