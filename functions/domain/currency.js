@@ -31,3 +31,12 @@ export function toBaseAmount(amount, rate) {
 export function toDisplayAmount(baseAmount, rate) {
   return Math.round(baseAmount / (rate ?? 1));
 }
+
+/**
+ * Joins a formatted `amount` and a currency `symbol`. A symbol with letters, such as "zł", follows
+ * the amount in every language. Any other is left to `translate({ amount, symbol })`.
+ */
+export function attachCurrencySymbol(amount, symbol, translate) {
+  const hasLetter = symbol.toLowerCase() !== symbol.toUpperCase();
+  return hasLetter ? `${amount}\u00A0${symbol}` : translate({ amount, symbol });
+}

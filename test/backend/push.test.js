@@ -158,7 +158,7 @@ describe('sendPushToUser', () => {
     assert.deepEqual(sentPushes[0].alert, {
       kind: 'alerts',
       title: 'Jan Kowal is within your price',
-      body: 'He is now at 480,000 €.',
+      body: 'He is now at €480,000.',
     });
   });
 

@@ -1,6 +1,6 @@
 import { useMemo } from 'react';
 import { useTranslation } from 'react-i18next';
-import { toDisplayAmount } from '../../../functions/domain/currency.js';
+import { attachCurrencySymbol, toDisplayAmount } from '../../../functions/domain/currency.js';
 import { useFormat } from '../../hooks/useFormat';
 import { useClub } from './useClub';
 
@@ -23,11 +23,9 @@ export function createMoneyFormatters({ t, formatNumber, currency }) {
 
   function formatWith(formatAmount, baseAmount) {
     const amount = formatAmount(Math.abs(toDisplayAmount(baseAmount, currency.rate)));
-    // A symbol with letters, such as "zł", follows the amount in every language.
-    const hasLetter = currency.symbol.toLowerCase() !== currency.symbol.toUpperCase();
-    const text = hasLetter
-      ? `${amount}\u00A0${currency.symbol}`
-      : t('common.money.amount', { amount, symbol: currency.symbol });
+    const text = attachCurrencySymbol(amount, currency.symbol, (parts) =>
+      t('common.money.amount', parts),
+    );
     return baseAmount < 0 ? `−${text}` : text;
   }
 
