@@ -6,20 +6,6 @@ import { createScoutDriver } from '../support/market.js';
 
 const UNLISTED_COUNTRY_CODE = 999;
 
-/** Answers `functionName` with `changeResult(result, request)` until the returned function is called. */
-async function changeResults(page, functionName, changeResult) {
-  const isFunctionUrl = (url) => url.pathname.endsWith(`/${functionName}`);
-  await page.route(isFunctionUrl, async (route) => {
-    const response = await route.fetch();
-    const result = changeResult(
-      (await response.json()).result,
-      route.request().postDataJSON().data,
-    );
-    await route.fulfill({ response, json: { result } });
-  });
-  return () => page.unroute(isFunctionUrl);
-}
-
 test('scout, filters and saved filters', async ({ page, app, backend, network, t, capture }) => {
   const scout = createScoutDriver(page, t);
   const closeSheet = () =>
@@ -119,7 +105,7 @@ test('trainers, loading and errors', async ({ page, app, network, t, capture }) 
   await capture('trainer-own');
   await goBack(page, t);
 
-  const restoreListings = await changeResults(page, 'searchMarket', (result) => ({
+  const restoreListings = await network.changeResults('searchMarket', (result) => ({
     ...result,
     listings: [],
     totalCount: 0,
@@ -130,7 +116,7 @@ test('trainers, loading and errors', async ({ page, app, network, t, capture }) 
   await capture('market-empty');
   await restoreListings();
 
-  await changeResults(page, 'searchMarket', (result) => ({ ...result, isAvailable: false }));
+  await network.changeResults('searchMarket', (result) => ({ ...result, isAvailable: false }));
   await scout.sortBy('youngest');
   await expect(scout.screen.getByText(t('market.unavailable.title'))).toBeVisible();
   await capture('market-trainers-unavailable');
@@ -146,20 +132,20 @@ test('listed player and valuations', async ({ page, app, network, t, capture }) 
     listingIndex += 1;
     await scout.listings.nth(listingIndex).click();
     await expect(page.getByTestId('listed-player-screen').getByText(expectedText)).toBeVisible();
-    await capture(name);
+    await capture(name, { isFullLength: true });
     await goBack(page, t);
     await restore();
   }
 
   function limitSales(saleCount) {
-    return changeResults(page, 'getValuations', ({ valuationsById }, { players: [player] }) => {
+    return network.changeResults('getValuations', ({ valuationsById }, { players: [player] }) => {
       const sales = valuationsById[player.id].comparables.slice(0, saleCount);
       return { valuationsById: { [player.id]: estimateValuation(player, sales, Date.now()) } };
     });
   }
 
   function endListing(recentSale) {
-    return changeResults(page, 'getListing', (details) => ({
+    return network.changeResults('getListing', (details) => ({
       ...details,
       listing: null,
       recentSale,
@@ -254,6 +240,6 @@ for (const { name, clubOptions, testId } of [
     await scout.sortBy('youngest');
     await scout.listings.first().click();
     await expect(page.getByTestId(testId)).toBeVisible();
-    await capture(name);
+    await capture(name, { isFullLength: true });
   });
 }

@@ -75,6 +75,16 @@ export async function createNetworkControl(page) {
       );
     },
 
+    /** Answers `functionName` with `changeResult(result, request)` until the returned function is called. */
+    changeResults(functionName, changeResult) {
+      return interceptFunction(functionName, async (route) => {
+        const response = await route.fetch();
+        const { result } = await response.json();
+        const { data: request } = route.request().postDataJSON();
+        await route.fulfill({ response, json: { result: changeResult(result, request) } });
+      });
+    },
+
     /** Rejects the app's writes of owner documents until the returned function is called. */
     async failDocumentWrites() {
       const isCommitUrl = (url) => isBackendUrl(url) && url.pathname.endsWith(':commit');

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import EyeOff from 'lucide-react-native/icons/eye-off';
 import Gavel from 'lucide-react-native/icons/gavel';
 import { useTranslation } from 'react-i18next';
-import { Badge, Banner, Button, Card, Column, Row, Text } from '../../components';
+import { Badge, Banner, Button, Card, Column, ProfileHeading, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { openRoute } from '../../navigation/openRoute';
 import { useMoneyFormat } from '../club/useMoneyFormat';
@@ -46,17 +46,11 @@ export function EndedListing({ details: { player, teamName, recentSale } }) {
   const navigation = useNavigation();
   return (
     <>
-      <Row gap="md">
-        <Badge icon={Gavel} tone="secondary" size="large" />
-        <Column flex gap="xxs">
-          <Text role="heading" variant="title">
-            {player.name}
-          </Text>
-          <Text variant="caption" tone="secondary">
-            {t('common.years', { count: player.age })}
-          </Text>
-        </Column>
-      </Row>
+      <ProfileHeading
+        badge={<Badge icon={Gavel} tone="secondary" size="large" />}
+        title={player.name}
+        subtitle={t('common.years', { count: player.age })}
+      />
       {recentSale ? <SaleCard sale={recentSale} teamName={teamName} /> : <UnsoldCard />}
       <PlayerFacts player={player} />
       <Banner icon={EyeOff} tone="secondary" message={t('market.player.hiddenSkills')} />

@@ -9,6 +9,7 @@ import { getListedPerson } from '../../../functions/domain/market/listing.js';
 import { getPlayerPosition } from '../../../functions/domain/positions.js';
 import { Badge, Pill, Row } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { useMoneyFormat } from '../club/useMoneyFormat';
 import { PlayerCard } from '../squad/PlayerCard';
 import { ListingPrice } from './ListingPrice';
@@ -57,6 +58,7 @@ export const ListingCard = memo(function ListingCard({ listing, criteria }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const { formatMoney } = useMoneyFormat();
+  const isNarrow = useIsNarrowScreen();
   const { player, trainer } = listing;
   const { id, name, age, skills } = getListedPerson(listing);
   return (
@@ -70,11 +72,12 @@ export const ListingCard = memo(function ListingCard({ listing, criteria }) {
       }
       position={player && getPlayerPosition(player)}
       leading={trainer && <Badge icon={GraduationCap} tone="violet" />}
-      trailing={<ListingPrice listing={listing} />}
+      trailing={!isNarrow && <ListingPrice listing={listing} />}
       skills={skills}
       onPress={() => openListing(navigation, listing)}
     >
       {player && <PlayerNotes listing={listing} criteria={criteria} />}
+      {isNarrow && <ListingPrice isInline listing={listing} />}
     </PlayerCard>
   );
 });

@@ -83,6 +83,6 @@ export function ResultSummary({ result, onSave }) {
 const styles = StyleSheet.create({
   count: { rowGap: 0 },
   // Narrower than this, the caption moves below the number.
-  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 130 },
+  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
   actions: { marginRight: -spacing.sm },
 });

@@ -3,7 +3,16 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { summarizeTrainer } from '../../../functions/domain/market/trainer.js';
 import { SKILLS } from '../../../functions/domain/skills.js';
-import { Badge, Card, Column, ProgressBar, Row, StatTile, Text } from '../../components';
+import {
+  Badge,
+  Card,
+  Column,
+  ProfileHeading,
+  ProgressBar,
+  Row,
+  StatTile,
+  Text,
+} from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { spacing } from '../../theme';
 import { useMoneyFormat } from '../club/useMoneyFormat';
@@ -65,17 +74,11 @@ export function TrainerProfile({ trainer, listing }) {
   const role = listing ? 'listed' : (trainer.assignment ?? 'none');
   return (
     <>
-      <Row gap="md">
-        <Badge icon={GraduationCap} tone="violet" size="large" />
-        <Column flex gap="xxs">
-          <Text role="heading" variant="title">
-            {trainer.name}
-          </Text>
-          <Text variant="caption" tone="secondary">
-            {t(`market.trainer.roles.${role}`)}
-          </Text>
-        </Column>
-      </Row>
+      <ProfileHeading
+        badge={<Badge icon={GraduationCap} tone="violet" size="large" />}
+        title={trainer.name}
+        subtitle={`${t(`market.trainer.roles.${role}`)} · ${t('common.years', { count: trainer.age })}`}
+      />
       {listing ? (
         <AuctionCard listing={listing} />
       ) : (
@@ -84,7 +87,6 @@ export function TrainerProfile({ trainer, listing }) {
       <Row align="stretch">
         <StatTile label={t('market.trainer.average')} value={formatPercent(averageFraction)} />
         <StatTile label={t('market.trainer.salary')} value={formatMoney(trainer.salary)} />
-        <StatTile label={t('market.trainer.age')} value={trainer.age} />
       </Row>
       <Card title={t('player.sections.skills')}>
         {SKILLS.map((skill) => (

@@ -12,10 +12,9 @@ import { useMoneyFormat } from '../club/useMoneyFormat';
 import { usePlayerPosition } from '../playerSettings/usePlayerPosition';
 import { LockedCard } from '../premium/LockedCard';
 import { ComparableSales } from './ComparableSales';
+import { STANDING_TONES } from './standingTones';
 import { useHasCurrencyRate, useValuations } from './useValuations';
 import { ValuationRange } from './ValuationRange';
-
-const STANDING_TONES = { below: 'positive', within: 'accent', above: 'negative' };
 
 function Estimate({ valuation, price, position }) {
   const { t } = useTranslation();

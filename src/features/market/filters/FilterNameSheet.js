@@ -2,7 +2,8 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { LIMITS } from '../../../../functions/domain/limits.js';
 import { getFilterNameError } from '../../../../functions/domain/market/criteria.js';
-import { Banner, Button, Sheet, TextField } from '../../../components';
+import { Banner, Button, TextField } from '../../../components';
+import { FormSheet } from '../../../components/FormSheet';
 import { useAction } from '../../../hooks/useAction';
 import { useIsOnline } from '../../../hooks/useIsOnline';
 import { CriteriaPills } from '../CriteriaPills';
@@ -37,10 +38,9 @@ export function FilterNameSheet({ filter, onClose }) {
   }
 
   return (
-    <Sheet
-      isOpen
+    <FormSheet
       onClose={onClose}
-      isSwipeDisabled={name !== initialName}
+      hasChanges={name !== initialName}
       title={filter.id ? t('market.saved.rename') : t('market.saved.save')}
     >
       <CriteriaPills criteria={filter.criteria} />
@@ -61,6 +61,6 @@ export function FilterNameSheet({ filter, onClose }) {
         isDisabled={!isOnline}
         onPress={submitName}
       />
-    </Sheet>
+    </FormSheet>
   );
 }

@@ -3,8 +3,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import {
+  Column,
   DividedList,
   EmptyState,
   ErrorState,
@@ -18,7 +19,7 @@ import {
 } from '../../../components';
 import { useAction } from '../../../hooks/useAction';
 import { useIsOnline } from '../../../hooks/useIsOnline';
-import { spacing } from '../../../theme';
+import { sizes, spacing } from '../../../theme';
 import { CriteriaPills } from '../CriteriaPills';
 import { useScout } from '../scoutStore';
 import { useSavedFilters } from '../useSavedFilters';
@@ -29,31 +30,33 @@ function SavedFilterRow({ filter, onApply, onRename, onDelete }) {
   const isOffline = !useIsOnline();
   const { name, kind, criteria } = filter;
   return (
-    <Row gap="xxs" style={styles.row}>
+    <View>
       <Touchable onPress={() => onApply(filter)} style={styles.summary}>
-        <Row wrap align="baseline">
+        <Column gap="xxs" style={styles.heading}>
           <Text variant="bodyStrong">{name}</Text>
           <Text variant="caption" tone="secondary">
             {t(`market.kinds.${kind}`)}
           </Text>
-        </Row>
+        </Column>
         <CriteriaPills criteria={criteria} />
       </Touchable>
-      <IconButton
-        icon={Pencil}
-        tone="secondary"
-        label={t('market.saved.renameLabel', { name })}
-        isDisabled={isOffline}
-        onPress={() => onRename(filter)}
-      />
-      <IconButton
-        icon={Trash}
-        tone="secondary"
-        label={t('market.saved.deleteLabel', { name })}
-        isDisabled={isOffline}
-        onPress={() => onDelete(filter)}
-      />
-    </Row>
+      <Row gap="xxs" style={styles.actions}>
+        <IconButton
+          icon={Pencil}
+          tone="secondary"
+          label={t('market.saved.renameLabel', { name })}
+          isDisabled={isOffline}
+          onPress={() => onRename(filter)}
+        />
+        <IconButton
+          icon={Trash}
+          tone="secondary"
+          label={t('market.saved.deleteLabel', { name })}
+          isDisabled={isOffline}
+          onPress={() => onDelete(filter)}
+        />
+      </Row>
+    </View>
   );
 }
 
@@ -112,6 +115,8 @@ export function SavedFiltersSheet({ onClose }) {
 }
 
 const styles = StyleSheet.create({
-  row: { marginRight: -spacing.sm },
-  summary: { flex: 1, gap: spacing.sm, paddingVertical: spacing.md },
+  summary: { gap: spacing.sm, paddingVertical: spacing.md },
+  heading: { paddingRight: 2 * sizes.touchTarget },
+  // The buttons overlay the summary, since one control must not contain another.
+  actions: { position: 'absolute', top: spacing.sm, right: -spacing.sm },
 });

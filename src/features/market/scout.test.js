@@ -1,8 +1,15 @@
 import { act, fireEvent, screen, within } from '@testing-library/react-native';
-import { MINUTE_MS } from '../../functions/domain/calendar.js';
-import { failWith, flushEffects, NOW, pressElement, renderApp, stayPending } from '../../test/app';
-import { buildListing, buildTrainer } from '../../test/fixtures/market';
-import { searchMarket } from '../../functions/src/market/searchMarket.js';
+import { MINUTE_MS } from '../../../functions/domain/calendar.js';
+import {
+  failWith,
+  flushEffects,
+  NOW,
+  pressElement,
+  renderApp,
+  stayPending,
+} from '../../../test/app';
+import { buildListing, buildTrainer } from '../../../test/fixtures/market';
+import { searchMarket } from '../../../functions/src/market/searchMarket.js';
 
 const COUNT_SETTLE_MS = 400;
 const midfielder = buildListing({ roughTalent: 3.4 });
@@ -240,6 +247,14 @@ describe('saved filters', () => {
     expect(screen.getByLabelText('Filter name')).toHaveDisplayValue('Young');
   });
 
+  test('ask before discarding a typed name', async () => {
+    await renderNameSheet();
+    fireEvent.changeText(screen.getByLabelText('Filter name'), 'Young');
+    await pressElement(screen.getAllByLabelText('Close').at(-1));
+    await pressText('Keep editing');
+    expect(screen.getByLabelText('Filter name')).toHaveDisplayValue('Young');
+  });
+
   test('can be renamed', async () => {
     const { services } = await renderScout({ savedFilters: [youngFilter] });
     await pressLabel('Saved filters');
@@ -276,7 +291,7 @@ describe('trainer', () => {
     await pressTestId('market-trainers');
     await pressTestId('listing-801');
     expect(screen.getByTestId('trainer-screen')).toHaveTextContent(
-      /€150,000.*€12kWeekly salary52Age/,
+      /52 years.*€150,000.*€12kWeekly salary/,
     );
   });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
-import { estimateValuation } from '../../functions/domain/market/valuation.js';
-import { failWith, flushEffects, NOW, pressElement, renderApp } from '../../test/app';
-import { buildListing, buildSale } from '../../test/fixtures/market';
+import { estimateValuation } from '../../../functions/domain/market/valuation.js';
+import { failWith, flushEffects, NOW, pressElement, renderApp } from '../../../test/app';
+import { buildListing, buildSale } from '../../../test/fixtures/market';
 
 const midfielder = buildListing();
 const openDetails = {
