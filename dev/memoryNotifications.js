@@ -51,6 +51,10 @@ export function createMemoryNotifications({
     cancelScheduled: async (id) => remove('scheduled', id),
     cancelAll: async () => store.setState({ displayed: [], scheduled: [] }),
     onTap: taps.subscribe,
+    onPushReceived(listener) {
+      pushListeners.add(listener);
+      return () => pushListeners.delete(listener);
+    },
     getPushDevice: async () => ({ token, platform: 'android' }),
     onPushDeviceChange: () => () => {},
     revokePushDevice: async () => {},

@@ -62,6 +62,15 @@ test('followed players, the price alert and the inbox', async ({
   await app.open();
   await openAlerts(page);
   await capture('alerts-offline');
+
+  await network.setOffline(false);
+  await backend.grantPremium(club, Date.now() - DAY_MS);
+  await app.open();
+  await page.getByTestId('refresh').click();
+  await openAlerts(page);
+  await page.getByTestId('section-inbox').click();
+  await expect(page.getByText(t('alerts.paused.notice'))).toBeVisible();
+  await capture('alerts-inbox-paused');
 });
 
 test('a market that is slow and then fails', async ({ page, app, network, capture, t }) => {

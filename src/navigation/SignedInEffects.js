@@ -1,4 +1,5 @@
 import { useDeadlineReminders } from '../features/alerts/useDeadlineReminders';
+import { useInboxUpdates } from '../features/alerts/useInboxUpdates';
 import { useAutoSync } from '../features/autoSync/useAutoSync';
 import { useMatchReminders } from '../features/matches/useMatchReminders';
 import { useNotificationEffects } from '../features/notifications/useNotificationEffects';
@@ -11,5 +12,6 @@ export function SignedInEffects() {
   useNotificationEffects();
   useMatchReminders();
   useDeadlineReminders();
+  useInboxUpdates();
   return null;
 }

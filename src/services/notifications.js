@@ -125,6 +125,11 @@ export function createNotificationService() {
         ExpoNotifications.dismissAllNotificationsAsync(),
       ]),
     onTap: createTapSubscription(),
+    /** Calls `listener` for each push that arrives while the app is in the foreground. */
+    onPushReceived(listener) {
+      const subscription = ExpoNotifications.addNotificationReceivedListener(() => listener());
+      return () => subscription.remove();
+    },
 
     /** Resolves to `{token, platform}`. It needs no permission, and neither does a silent push. */
     getPushDevice: async () => toDevice(await ExpoNotifications.getDevicePushTokenAsync()),

@@ -141,6 +141,19 @@ test('a sale fires once', async () => {
   assert.deepEqual(await readAlertTypes(user), ['sold']);
 });
 
+test('a sale fires for a listing that was followed after its last check', async () => {
+  const listing = await addListing({ deadline: clock.getNow() + 5 * MINUTE_MS });
+  const user = await createFollower(listing);
+  await backend.call(user, 'getListings', {
+    gameSession: user.gameSession,
+    playerIds: [listing.playerId],
+  });
+  await market.sell(listing.playerId);
+  await runCheck();
+  await runCheck();
+  assert.deepEqual(await readAlertTypes(user), ['sold']);
+});
+
 for (const responseFault of ['error', 'noTransferKey']) {
   test(`a response with ${responseFault} does not end the listing`, async () => {
     const listing = await addListing({ askingPrice: 400_000 });

@@ -1,6 +1,7 @@
 import omit from 'lodash/omit.js';
 import { estimateValuation } from '../../domain/market/valuation.js';
 import { isPremiumActive } from '../../domain/premium.js';
+import { seedEndingListings } from '../alerts/trackListing.js';
 import { BackendError, defineCallable } from '../platform/index.js';
 import { fetchListingDetails } from './listingDetails.js';
 import { createMarketReader, hasKnownCurrency } from './marketReader.js';
@@ -32,6 +33,8 @@ export function createMarketFunctions(dependencies) {
     const playerIds = new Set(data.playerIds);
     const isPremium = isPremiumActive(user, dependencies.getNow());
     const listings = market.listings.filter((listing) => playerIds.has(listing.player.id));
+    // The app requests the listings of its follows, and does so again after each new follow.
+    if (isPremium) await seedEndingListings(dependencies, listings, market.refreshedAt);
     return { listings: listings.map((listing) => presentListing(listing, { isPremium })) };
   }
 

@@ -1,12 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import Bell from 'lucide-react-native/icons/bell';
 import Gavel from 'lucide-react-native/icons/gavel';
+import Lock from 'lucide-react-native/icons/lock';
 import Tag from 'lucide-react-native/icons/tag';
 import Timer from 'lucide-react-native/icons/timer';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import {
   Badge,
+  Banner,
   Card,
   CardLink,
   Column,
@@ -22,6 +24,7 @@ import {
 import { useFormat } from '../../hooks/useFormat';
 import { useIsOnline } from '../../hooks/useIsOnline';
 import { spacing } from '../../theme';
+import { useIsPremium } from '../club/useClub';
 import { useMoneyFormat } from '../club/useMoneyFormat';
 import { useRefresh } from '../club/useRefresh';
 import { useAlerts } from './useAlerts';
@@ -50,7 +53,10 @@ function AlertCard({ alert, onPress }) {
       <Row gap="md">
         <Badge icon={BADGES[type].icon} tone={read ? 'secondary' : BADGES[type].tone} />
         <Column flex gap="xxs">
-          <Text variant="bodyStrong">{playerName}</Text>
+          <Row justify="space-between">
+            <Text variant="bodyStrong">{playerName}</Text>
+            {!read && <Pill label={t('alerts.inbox.new')} />}
+          </Row>
           <Text variant="caption" tone={read ? 'secondary' : 'text'}>
             {message}
           </Text>
@@ -58,9 +64,23 @@ function AlertCard({ alert, onPress }) {
             {formatDateTime(firedAt)}
           </Text>
         </Column>
-        {!read && <Pill label={t('alerts.inbox.new')} />}
       </Row>
     </Card>
+  );
+}
+
+function PausedNotice() {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  if (useIsPremium()) return null;
+  return (
+    <Banner
+      tone="warning"
+      icon={Lock}
+      message={t('alerts.paused.notice')}
+      actionLabel={t('market.summary.unlock')}
+      onAction={() => navigation.navigate('Premium', { feature: 'alerts' })}
+    />
   );
 }
 
@@ -95,20 +115,23 @@ export function AlertInbox() {
 
   const hasUnread = unreadAlerts.length > 0;
   const header = (
-    <Row justify="space-between" style={styles.header}>
-      <Text role="heading" variant="label" tone="secondary">
-        {hasUnread
-          ? t('alerts.inbox.unread', { count: unreadAlerts.length })
-          : t('alerts.inbox.allRead')}
-      </Text>
-      {hasUnread && (
-        <CardLink
-          label={t('alerts.inbox.markAllRead')}
-          isDisabled={!isOnline}
-          onPress={() => markAsRead.run(unreadAlerts)}
-        />
-      )}
-    </Row>
+    <>
+      <PausedNotice />
+      <Row justify="space-between" style={styles.header}>
+        <Text role="heading" variant="label" tone="secondary">
+          {hasUnread
+            ? t('alerts.inbox.unread', { count: unreadAlerts.length })
+            : t('alerts.inbox.allRead')}
+        </Text>
+        {hasUnread && (
+          <CardLink
+            label={t('alerts.inbox.markAllRead')}
+            isDisabled={!isOnline}
+            onPress={() => markAsRead.run(unreadAlerts)}
+          />
+        )}
+      </Row>
+    </>
   );
   return (
     <List

@@ -21,8 +21,7 @@ import { spacing } from '../../theme';
 import { useMoneyFormat } from '../club/useMoneyFormat';
 import { DeadlineCountdown } from '../market/DeadlineCountdown';
 import { PositionBadge } from '../squad/PositionBadge';
-
-const STANDING_TONES = { below: 'positive', within: 'secondary', above: 'warning' };
+import { STANDING_TONES } from '../valuation/standingTones';
 
 function Figure({ label, children }) {
   return (

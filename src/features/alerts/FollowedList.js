@@ -31,15 +31,10 @@ import { FollowCard } from './FollowCard';
 import { PriceAlertSheet } from './PriceAlertSheet';
 import { useFollowedListings, useUnfollow } from './useFollows';
 
-function NextDeadlineCard({ follow, listing, followCount }) {
+function NextDeadlineCard({ follow, listing }) {
   const { t } = useTranslation();
-  const usage = (
-    <Text variant="caption" tone="secondary">
-      {t('alerts.followed.usage', { followCount, limit: LIMITS.followCount })}
-    </Text>
-  );
   return (
-    <Card variant="highlighted" title={t('alerts.followed.nextDeadline')} accessory={usage}>
+    <Card variant="highlighted" title={t('alerts.followed.nextDeadline')}>
       <Column gap="xxs">
         <DeadlineCountdown deadline={listing.deadline} variant="figureLarge" tone="text" />
         <Text variant="bodyStrong">{follow.playerName}</Text>
@@ -86,7 +81,10 @@ function FollowCards({ follows }) {
         <RetryBanner error={failedQuery.error} onRetry={failedQuery.refetch} />
       )}
       <PermissionNotice />
-      {entries[0].listing && <NextDeadlineCard {...entries[0]} followCount={follows.length} />}
+      {entries[0].listing && <NextDeadlineCard {...entries[0]} />}
+      <Text role="heading" variant="label" tone="secondary">
+        {t('alerts.followed.usage', { followCount: follows.length, limit: LIMITS.followCount })}
+      </Text>
     </Column>
   );
 

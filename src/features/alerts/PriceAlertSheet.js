@@ -39,7 +39,6 @@ export function PriceAlertSheet({ follow, listing, onClose }) {
     <FormSheet title={t('alerts.price.title')} hasChanges={text !== savedText} onClose={onClose}>
       <Text tone="secondary">{t('alerts.price.explanation', { name: follow.playerName })}</Text>
       <TextField
-        autoFocus
         inputMode="numeric"
         label={t('alerts.price.label', { symbol })}
         value={text}

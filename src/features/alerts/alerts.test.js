@@ -226,6 +226,26 @@ describe('the inbox', () => {
     });
   });
 
+  test('a push that arrives in the foreground adds its alert', async () => {
+    const { services } = await renderAlerts({ params: { section: 'inbox' } });
+    const { documentsByPath } = services.documents;
+    const [followPath] = documentsByPath.keys();
+    const { id, ...fields } = ALERT;
+    documentsByPath.set(followPath.replace(/follows\/.+/, `alerts/${id}`), fields);
+    await act(() => services.notifications.receivePush({ data: {} }));
+    await flushEffects();
+    expect(screen.getByText('Within your price at €100,000')).toBeOnTheScreen();
+  });
+
+  test('without premium, says that the alerts are paused', async () => {
+    await renderAlerts({
+      params: { section: 'inbox' },
+      alerts: [ALERT],
+      user: { isPremium: false },
+    });
+    expect(screen.getByText(/Their alerts start again with Premium/)).toBeOnTheScreen();
+  });
+
   test('all alerts can be marked as read', async () => {
     const alerts = [ALERT, { ...ALERT, id: 'a2', type: 'sold', price: null }];
     const { readStored } = await renderAlerts({ params: { section: 'inbox' }, alerts });
