@@ -1,4 +1,4 @@
-import { DAY_MS } from '../../functions/domain/calendar.js';
+import { DAY_MS, HOUR_MS } from '../../functions/domain/calendar.js';
 import { goBack } from '../support/account.js';
 import { expect, test } from '../support/fixtures.js';
 import { createLeagueClub, LATE_SEASON, openMatchesTab, parseResults } from '../support/matches.js';
@@ -14,6 +14,11 @@ const openOpponent = (page, t) =>
     .getByRole('button', { name: t('matches.next.analyze') })
     .click();
 const getRetryButton = (page, t) => page.getByRole('button', { name: t('common.retry') });
+const scrollToSections = (page) =>
+  page
+    .getByTestId('matches-screen')
+    .getByRole('tablist')
+    .evaluate((element) => element.scrollIntoView());
 
 test('matches of a premium manager', async ({ page, app, network, t, capture }) => {
   const { club } = await createLeagueClub(app, { ...NEXT_TUESDAY, isPremium: true });
@@ -21,8 +26,11 @@ test('matches of a premium manager', async ({ page, app, network, t, capture }) 
   await page.getByTestId('next-match-card').scrollIntoViewIfNeeded();
   await capture('matches-dashboard-card');
   await app.openTab('Matches');
+  await capture('matches-next');
+  await scrollToSections(page);
   await capture('matches-results');
   await openSection(page, t('matches.list.sections.fixtures'));
+  await scrollToSections(page);
   await capture('matches-fixtures');
 
   const restoreAnalysis = await network.failFunction('getOpponentAnalysis', 'game_unavailable');
@@ -106,6 +114,55 @@ test('match analysis', async ({ page, app, network, t, capture }) => {
   await capture('opponent-no-matches');
 });
 
+test('an uneventful match, a removed match and a pending result', async ({
+  page,
+  app,
+  network,
+  t,
+  capture,
+}) => {
+  const { club, league } = await createLeagueClub(app, { ...NEXT_TUESDAY, isPremium: true });
+  const { matchIds } = await league.setResults(parseResults(['0-0']));
+  const { matchId: nextMatchId } = await league.getNextMatch();
+  const playedMatch = page.getByTestId(`match-${matchIds[0]}`);
+  await network.changeResults('getMatchReport', (report) => ({ ...report, events: [] }));
+  await network.changeResults('getMatchDebrief', ({ verdict }) => ({
+    verdict: { ...verdict, balance: 'even' },
+    factors: [],
+  }));
+  await openMatchesTab(app, club);
+  await playedMatch.click();
+  await expect(page.getByText(t('matches.debrief.noFactorsTitle'))).toBeVisible();
+  await capture('match-debrief-no-factors');
+  await openSection(page, t('matches.analysis.sections.timeline'));
+  await expect(page.getByText(t('matches.timeline.emptyTitle'))).toBeVisible();
+  await capture('match-timeline-empty');
+  await goBack(page, t);
+
+  // The club's calendar differs from the phone's clock, so the kick-off is moved in the response.
+  const moveKickoff = (match) =>
+    match.id === nextMatchId ? { ...match, kickoffAt: Date.now() - HOUR_MS } : match;
+  await network.changeResults('sync', (result) => ({
+    ...result,
+    club: result.club && { ...result.club, matches: result.club.matches.map(moveKickoff) },
+  }));
+  await league.setResults(parseResults(['1-0']));
+  const releaseSync = await network.holdFunction('sync');
+  await app.openTab('Home');
+  await page.getByTestId('refresh').click();
+  await app.openTab('Matches');
+  await playedMatch.click();
+  releaseSync();
+  await expect(page.getByText(t('matches.missing.title'))).toBeVisible();
+  await capture('match-missing');
+
+  await page.getByRole('button', { name: t('matches.missing.action') }).click();
+  await openSection(page, t('matches.list.sections.fixtures'));
+  await expect(page.getByText(t('matches.list.awaitingResult'))).toBeVisible();
+  await scrollToSections(page);
+  await capture('matches-awaiting-result');
+});
+
 test('matches of a free manager', async ({ page, app, t, capture }) => {
   const { club, league } = await createLeagueClub(app, NEXT_TUESDAY);
   const { matchIds } = await league.setResults(parseResults(['2-2']));
@@ -120,11 +177,12 @@ test('matches of a free manager', async ({ page, app, t, capture }) => {
   await goBack(page, t);
   await page.getByTestId('open-season-summary').click();
   await page.getByRole('radio', { name: t('matches.summary.filters.cup'), exact: true }).click();
-  await capture('season-summary-empty-filter');
+  await capture('season-summary-empty-filter', FULL_LENGTH);
 });
 
 test('matches of a newcomer', async ({ page, app, capture }) => {
   await openMatchesTab(app, await app.createClub({ template: 'newcomer' }));
+  await scrollToSections(page);
   await capture('matches-empty');
   await page.getByTestId('open-season-summary').click();
   await capture('season-summary-empty');

@@ -15,7 +15,7 @@ export function FormStrip({ matches, size = 'small' }) {
   });
   if (matches.length === 0) return null;
   return (
-    <Row accessible role="img" aria-label={label} gap={isLarge ? 'sm' : 'xs'} wrap={isLarge}>
+    <Row accessible role="img" aria-label={label} gap="xs" wrap={isLarge}>
       {results.map((result, index) => (
         <View
           key={matches[index].id}

@@ -1,5 +1,6 @@
 import ScanSearch from 'lucide-react-native/icons/scan-search';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { Button, Card, Countdown } from '../../components';
 import { FixtureHeading } from './FixtureHeading';
 import { ReminderSwitch } from './ReminderSwitch';
@@ -18,6 +19,7 @@ export function KickoffCard({ match }) {
           variant="figureLarge"
           targetAt={match.kickoffAt}
           endedLabel={t('matches.next.kickedOff')}
+          style={styles.countdown}
         />
       }
     >
@@ -31,3 +33,5 @@ export function KickoffCard({ match }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ countdown: { flexShrink: 0 } });

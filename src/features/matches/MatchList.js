@@ -77,7 +77,7 @@ export function MatchList({ matches, section, currentSeason, nextMatch, ...listP
 }
 
 const styles = StyleSheet.create({
-  card: { paddingVertical: spacing.xs },
+  card: { paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
   gap: { height: spacing.sm },
   season: { paddingTop: spacing.md },
 });

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { getResult } from '../../../functions/domain/matches/fixtures.js';
 import { Badge, Column, ListRow, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
+import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
 import { formatCompetitionAndVenue, formatGoals, RESULT_TONES } from './matchText';
 import { TeamBadge } from './TeamBadge';
 
@@ -22,6 +23,7 @@ function ResultBadge({ match }) {
 export function MatchRow({ match, isAwaitingResult = false, onPress }) {
   const { t } = useTranslation();
   const { formatDate, formatShortDate, formatTime } = useFormat();
+  const isNarrow = useIsNarrowScreen();
   const isPlayed = match.status === 'played';
   const notice =
     (match.isWalkover && t('matches.walkover')) ||
@@ -32,7 +34,13 @@ export function MatchRow({ match, isAwaitingResult = false, onPress }) {
       testID={`match-${match.id}`}
       title={match.opponentName}
       subtitle={formatCompetitionAndVenue(t, match)}
-      leading={isPlayed ? <ResultBadge match={match} /> : <TeamBadge name={match.opponentName} />}
+      leading={
+        isPlayed ? (
+          <ResultBadge match={match} />
+        ) : (
+          !isNarrow && <TeamBadge name={match.opponentName} />
+        )
+      }
       trailing={
         <Column gap="xxs" align="flex-end">
           <Text variant="figureSmall">

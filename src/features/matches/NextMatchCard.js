@@ -3,7 +3,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { getRecentMatches } from '../../../functions/domain/matches/fixtures.js';
-import { Card, Column, Countdown, ListRow, Row, Text, Touchable } from '../../components';
+import { Card, Column, Countdown, Divider, ListRow, Row, Text, Touchable } from '../../components';
 import { openRoute } from '../../navigation/openRoute';
 import { sizes, spacing } from '../../theme';
 import { useClub } from '../club/useClub';
@@ -13,30 +13,41 @@ import { TeamBadge } from './TeamBadge';
 import { useNextMatch } from './useMatches';
 import { useOpenMatch } from './useOpenMatch';
 
+function OwnForm() {
+  const { t } = useTranslation();
+  const recentMatches = getRecentMatches(useClub().matches);
+  if (recentMatches.length === 0) return null;
+  return (
+    <>
+      <Divider />
+      <Row justify="space-between">
+        <Text variant="caption" tone="secondary">
+          {t('matches.next.ownForm')}
+        </Text>
+        <FormStrip matches={recentMatches} />
+      </Row>
+    </>
+  );
+}
+
 /** The Dashboard's card. Its title opens Matches, and its body the opponent analysis. */
 export function NextMatchCard() {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const { matches } = useClub();
   const match = useNextMatch();
   const openMatch = useOpenMatch();
   const openMatches = () => openRoute(navigation, 'Matches');
-  const form = <FormStrip matches={getRecentMatches(matches)} />;
 
   if (!match) {
     return (
-      <Card
-        testID="next-match-card"
-        title={t('matches.next.title')}
-        accessory={form}
-        onPress={openMatches}
-      >
+      <Card testID="next-match-card" title={t('matches.next.title')} onPress={openMatches}>
         <ListRow
           icon={CalendarDays}
           iconTone="secondary"
           title={t('matches.next.emptyTitle')}
           subtitle={t('matches.next.emptyMessage')}
         />
+        <OwnForm />
       </Card>
     );
   }
@@ -55,7 +66,6 @@ export function NextMatchCard() {
         <Text variant="label" tone="secondary">
           {title}
         </Text>
-        {form}
       </Touchable>
       <Touchable
         onPress={() => openMatch(match)}
@@ -77,6 +87,7 @@ export function NextMatchCard() {
           />
         </Row>
       </Touchable>
+      <OwnForm />
     </Card>
   );
 }
@@ -86,10 +97,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     marginVertical: -spacing.md,
     paddingVertical: spacing.md,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
+    justifyContent: 'center',
   },
   opponentRow: {
     minHeight: sizes.touchTarget,

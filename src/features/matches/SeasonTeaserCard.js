@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { summarizeSeason } from '../../../functions/domain/matches/seasonSummary.js';
 import { Badge, Card, ListRow } from '../../components';
 import { spacing } from '../../theme';
+import { joinDetails } from './matchText';
 
 /** The league record of `season`, leading to the Season Summary. */
 export function SeasonTeaserCard({ matches, season }) {
@@ -17,7 +18,8 @@ export function SeasonTeaserCard({ matches, season }) {
     drawCount,
     lossCount,
   } = summarizeSeason({ matches, season, filter: 'league' });
-  const record = t('matches.record', { winCount, drawCount, lossCount });
+  // No-break spaces keep the record on one line.
+  const record = t('matches.record', { winCount, drawCount, lossCount }).replaceAll(' ', '\u00A0');
   return (
     <Card style={styles.card}>
       <ListRow
@@ -26,7 +28,10 @@ export function SeasonTeaserCard({ matches, season }) {
         title={t('matches.summary.title')}
         subtitle={
           leagueMatches.length > 0
-            ? t('matches.summary.teaser', { count: points, record })
+            ? joinDetails(
+                t('matches.competitions.league'),
+                t('matches.summary.teaser', { count: points, record }),
+              )
             : t('matches.summary.teaserEmpty')
         }
         onPress={() => navigation.navigate('SeasonSummary')}
@@ -35,4 +40,6 @@ export function SeasonTeaserCard({ matches, season }) {
   );
 }
 
-const styles = StyleSheet.create({ card: { paddingVertical: spacing.xs } });
+const styles = StyleSheet.create({
+  card: { paddingVertical: spacing.xs, paddingHorizontal: spacing.md },
+});

@@ -1,7 +1,9 @@
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { getResult, getScore } from '../../../../functions/domain/matches/fixtures.js';
 import { Card, Column, Pill, Row, Text } from '../../../components';
 import { useFormat } from '../../../hooks/useFormat';
+import { spacing } from '../../../theme';
 import { RESULT_TONES } from '../matchText';
 import { TeamBadge } from '../TeamBadge';
 
@@ -22,7 +24,7 @@ export function ScoreCard({ match, teams }) {
   const { formatDate } = useFormat();
   const result = getResult(match);
   return (
-    <Card variant="highlighted">
+    <Card variant="highlighted" style={styles.card}>
       <Row align="flex-start" gap="xs">
         <Team {...teams.home} />
         <Column gap="xs" align="center">
@@ -39,3 +41,5 @@ export function ScoreCard({ match, teams }) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({ card: { paddingHorizontal: spacing.sm } });

@@ -40,4 +40,4 @@ export function MatchPreparation({ match }) {
   );
 }
 
-const styles = StyleSheet.create({ button: { flex: 1 } });
+const styles = StyleSheet.create({ button: { flexGrow: 1, flexShrink: 1 } });

@@ -6,7 +6,16 @@ import {
   SEASON_FILTERS,
   summarizeSeason,
 } from '../../../../functions/domain/matches/seasonSummary.js';
-import { Card, ChipGroup, EmptyState, Row, Skeleton, StatTile, Text } from '../../../components';
+import {
+  Card,
+  ChipGroup,
+  Divider,
+  EmptyState,
+  Row,
+  Skeleton,
+  StatTile,
+  Text,
+} from '../../../components';
 import { FormStrip } from '../FormStrip';
 import { MatchRow } from '../MatchRow';
 import { formatGoals } from '../matchText';
@@ -35,6 +44,13 @@ function Results({ summary, isCheckingWalkovers }) {
         }
       >
         <FormStrip matches={summary.matches} size="large" />
+        <Divider />
+        <Row justify="space-between">
+          <Text variant="caption" tone="secondary">
+            {t('matches.summary.goals')}
+          </Text>
+          <Text variant="figureSmall">{formatGoals(t, summary)}</Text>
+        </Row>
       </Card>
       <Row align="stretch">
         <StatTile
@@ -47,7 +63,6 @@ function Results({ summary, isCheckingWalkovers }) {
           value={summary.longestUnbeatenStreak}
           label={t('matches.summary.unbeatenStreak')}
         />
-        <StatTile value={formatGoals(t, summary)} label={t('matches.summary.goals')} />
       </Row>
       <Card title={t('matches.summary.biggestWin')} testID="biggest-win">
         <BiggestWin match={summary.biggestWin} isCheckingWalkovers={isCheckingWalkovers} />
