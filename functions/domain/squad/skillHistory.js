@@ -1,3 +1,4 @@
+import orderBy from 'lodash/orderBy.js';
 import range from 'lodash/range.js';
 import { getSkillChanges } from '../training/index.js';
 
@@ -21,6 +22,14 @@ export function listSkillChanges(history, firstWeek) {
       }));
     })
     .reverse();
+}
+
+/** The result of `listSkillChanges`, with `{ isReturn: true, week, age }` for each buy-back. */
+export function listHistoryEvents(history, firstWeek) {
+  const returns = history
+    .filter(({ isBaseline, week }, index) => isBaseline && index > 0 && week >= firstWeek)
+    .map(({ week, age }) => ({ isReturn: true, week, age }));
+  return orderBy([...listSkillChanges(history, firstWeek), ...returns], 'week', 'desc');
 }
 
 /**

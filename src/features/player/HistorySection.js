@@ -1,19 +1,46 @@
 import ChartLine from 'lucide-react-native/icons/chart-line';
+import LogIn from 'lucide-react-native/icons/log-in';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { getSeason, getSeasonWeek } from '../../../functions/domain/calendar.js';
 import { getVisibleHistory } from '../../../functions/domain/premium.js';
 import { SKILLS } from '../../../functions/domain/skills.js';
-import { getWeeklyLevels, listSkillChanges } from '../../../functions/domain/squad/skillHistory.js';
-import { Card, ChipGroup, DividedList, EmptyState, ListRow, Row, Text } from '../../components';
+import {
+  getWeeklyLevels,
+  listHistoryEvents,
+} from '../../../functions/domain/squad/skillHistory.js';
+import {
+  Card,
+  ChipGroup,
+  DividedList,
+  EmptyState,
+  Icon,
+  ListRow,
+  Row,
+  Text,
+} from '../../components';
 import { useIsPremium } from '../club/useClub';
 import { LockedCard } from '../premium/LockedCard';
 import { ChangePill } from '../report/ChangePill';
 import { HistoryChart } from './HistoryChart';
 
-function ChangeRow({ change }) {
+function EventRow({ event }) {
   const { t } = useTranslation();
-  const { skill, level, delta, week, age, weekCount } = change;
+  const { skill, level, delta, week, age, weekCount } = event;
+  const subtitle = t('player.history.changeWeek', {
+    season: getSeason(week),
+    week: getSeasonWeek(week),
+    age,
+  });
+  if (event.isReturn) {
+    return (
+      <ListRow
+        title={t('player.history.returned')}
+        subtitle={subtitle}
+        trailing={<Icon icon={LogIn} tone="accent" />}
+      />
+    );
+  }
   return (
     <ListRow
       title={t('player.history.change', {
@@ -21,19 +48,15 @@ function ChangeRow({ change }) {
         from: level - delta,
         to: level,
       })}
-      subtitle={t('player.history.changeWeek', {
-        season: getSeason(week),
-        week: getSeasonWeek(week),
-        age,
-      })}
+      subtitle={subtitle}
       trailing={<ChangePill delta={delta} weekCount={weekCount} />}
     />
   );
 }
 
-function SkillHistory({ history, changes }) {
+function SkillHistory({ history, events }) {
   const { t } = useTranslation();
-  const initialSkill = history.at(-1).trainedSkill ?? changes[0]?.skill ?? SKILLS[0];
+  const initialSkill = history.at(-1).trainedSkill ?? events[0]?.skill ?? SKILLS[0];
   const [skill, setSkill] = useState(initialSkill);
   const weeks = getWeeklyLevels(history, skill);
   return (
@@ -84,16 +107,16 @@ export function HistorySection({ player }) {
     );
   }
 
-  const changes = listSkillChanges(player.history, history[0].week);
+  const events = listHistoryEvents(player.history, history[0].week);
   return (
     <>
-      <SkillHistory history={history} changes={changes} />
+      <SkillHistory history={history} events={events} />
       {lockedCard}
       <Card title={t('player.history.changes')}>
-        {changes.length === 0 && <Text tone="secondary">{t('player.history.noChanges')}</Text>}
+        {events.length === 0 && <Text tone="secondary">{t('player.history.noChanges')}</Text>}
         <DividedList>
-          {changes.map((change) => (
-            <ChangeRow key={`${change.week}-${change.skill}`} change={change} />
+          {events.map((event) => (
+            <EventRow key={`${event.week}-${event.skill}`} event={event} />
           ))}
         </DividedList>
       </Card>

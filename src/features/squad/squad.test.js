@@ -1,4 +1,5 @@
 import { fireEvent, screen, within } from '@testing-library/react-native';
+import { decodeHistory } from '../../../functions/domain/history/encoding.js';
 import { buildJunior, buildPlayer, pressElement, renderApp } from '../../../test/app';
 
 const wilk = buildPlayer({
@@ -131,6 +132,15 @@ describe('Player Detail', () => {
     await renderSection('history', { user: { isPremium: true } });
     expect(screen.getByText('Last 20 weeks')).toBeVisible();
     expect(screen.getByText('Passing 7 → 8')).toBeVisible();
+  });
+
+  test('a buy-back is listed as a return, and its jump is no pop', async () => {
+    const [firstRow, , lastRow] = decodeHistory(buildPlayer({ weekCount: 3 }).encodedHistory);
+    const skills = { ...lastRow.skills, passing: 15 };
+    const history = [firstRow, { ...lastRow, skills, isBaseline: true }];
+    await renderSection('history', { players: [buildPlayer({ skills, history })] });
+    expect(screen.getByText('Returned to the club')).toBeVisible();
+    expect(screen.queryByText('Passing 10 → 15')).toBeNull();
   });
 
   test('one snapshot reads "No changes yet"', async () => {
