@@ -1,12 +1,17 @@
 import sum from 'lodash/sum';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { markBestValues } from '../../../functions/domain/compare/comparison.js';
+import {
+  markBestValues,
+  MAX_COMPARED_COUNT,
+} from '../../../functions/domain/compare/comparison.js';
 import { SKILLS } from '../../../functions/domain/skills.js';
 import { Card, DividedList, Row, Text } from '../../components';
 import { getTint, radii, spacing } from '../../theme';
 import { useMoneyFormat } from '../club/useMoneyFormat';
 import { getShortName, SERIES_TONES } from './series';
+
+const NO_BREAK_SPACE = '\u00A0';
 
 function TableRow({
   label,
@@ -51,7 +56,12 @@ function TableRow({
 export function CompareTable({ kind, records, isProjected }) {
   const { t } = useTranslation();
   const { formatMoney } = useMoneyFormat();
-  const moneyRow = { records, formatValue: formatMoney, variant: 'smallStrong' };
+  const moneyRow = {
+    records,
+    // A narrow column breaks after the number instead of inside the unit.
+    formatValue: (amount) => formatMoney(amount).replace(NO_BREAK_SPACE, ' '),
+    variant: records.length < MAX_COMPARED_COUNT ? 'smallStrong' : 'small',
+  };
   return (
     <Card style={styles.card} testID="compare-table">
       <DividedList>
@@ -115,5 +125,10 @@ const styles = StyleSheet.create({
   row: { minHeight: 40 },
   label: { width: '32%' },
   columnName: { flex: 1 },
-  cell: { flex: 1, paddingVertical: spacing.xs, borderRadius: radii.small },
+  cell: {
+    flex: 1,
+    paddingHorizontal: spacing.xxs,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.small,
+  },
 });

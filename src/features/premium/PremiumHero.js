@@ -15,7 +15,7 @@ function Hero({ icon, title, message, children }) {
     <Card variant="highlighted" style={[styles.card, !isCompact && styles.spacious]}>
       {!isCompact && <Badge icon={icon} tone="warning" size="large" />}
       <Column gap="xs">
-        <Text role="heading" variant="title" align="center">
+        <Text role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
           {title}
         </Text>
         <Text tone="secondary" align="center">
