@@ -1,4 +1,3 @@
-import { SCENARIO_PLAYERS } from '../dev/fakeGameServer/scenario.js';
 import { expect, test } from './support/fixtures.js';
 
 test('acceptance 1: valid credentials open the Dashboard, and Squad lists the players', async ({
@@ -13,9 +12,13 @@ test('acceptance 1: valid credentials open the Dashboard, and Squad lists the pl
   await app.openTab('Squad');
 
   await expect(page.getByRole('tab', { name: `Seniors ${club.players.length}` })).toBeVisible();
-  await expect(
-    page.getByTestId('squad-screen').getByText(SCENARIO_PLAYERS.steadyPasser),
-  ).toBeAttached();
+  // The list renders only the rows near the viewport, so the search brings up each player.
+  const squadScreen = page.getByTestId('squad-screen');
+  await page.getByTestId('squad-search').click();
+  for (const { name } of club.players) {
+    await squadScreen.getByRole('textbox').fill(name);
+    await expect(squadScreen.getByText(name)).toBeVisible();
+  }
 });
 
 test('acceptance 2: a wrong password is named, and the user stays on Sign-in', async ({

@@ -54,6 +54,8 @@ test('first sync', async ({ page, app, game, network, t, capture }) => {
 
 test('recovery', async ({ page, app, pageErrors, t, capture }) => {
   await app.signInToNewClub({ template: 'newcomer' });
+  // A running sync would overwrite the corrupted entry.
+  await app.waitForDashboard();
   await page.evaluate(() => {
     const key = Object.keys(localStorage).find((name) => name.endsWith('/club'));
     const entry = JSON.parse(localStorage.getItem(key));
