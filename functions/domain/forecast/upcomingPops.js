@@ -15,9 +15,15 @@ function getExpectedPops(forecast, weekCount) {
   );
 }
 
-/** The skill forecast with the soonest pop within 52 weeks, or null. The selected skill wins a tie. */
+/**
+ * The skill forecast with the soonest pop within 52 weeks, or null. The selected skill wins a tie,
+ * then the narrowest range.
+ */
 export function getNextPop(forecast) {
-  const pops = sortBy(getExpectedPops(forecast, PROJECTION_WEEKS), (pop) => !pop.isSelected);
+  const pops = sortBy(getExpectedPops(forecast, PROJECTION_WEEKS), [
+    (pop) => !pop.isSelected,
+    'latestWeeks',
+  ]);
   return minBy(pops, getPopTrainingNumber) ?? null;
 }
 

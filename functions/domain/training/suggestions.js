@@ -53,7 +53,7 @@ function createCandidate(slot, { club, communityTable }) {
   };
 }
 
-/** Gives the free slots, then the least productive ones, to the players who would gain most. */
+/** Gives the free slots, then the least productive ones, to the fit players who would gain most. */
 function suggestAdvancedSlots(candidates, freeSlotCount) {
   const rankByGain = (group, trainingKind) =>
     orderBy(
@@ -62,7 +62,7 @@ function suggestAdvancedSlots(candidates, freeSlotCount) {
       'desc',
     );
   const promotions = rankByGain(
-    candidates.filter(({ isAdvanced }) => !isAdvanced),
+    candidates.filter(({ isAdvanced, reason }) => !isAdvanced && reason !== 'injured'),
     'advanced',
   );
   const demotions = rankByGain(

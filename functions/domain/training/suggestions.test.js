@@ -46,10 +46,15 @@ test('predicts the gain of the forecast, to the rounding of its levels', () => {
 
 test('lowers the gain of a player who misses trainings', () => {
   const getGain = (injuryDays) => {
-    const player = createTrainee(2, { age: 17, injuryDays, assignment: FORMATION });
-    return suggest([...createTrainees(9), createTrainee(1, { age: 32 }), player])[0].gain;
+    const player = createTrainee(1, { age: 17, injuryDays, skills: { passing: 18 } });
+    return suggest([player]).find(({ type }) => type === 'roleSkill').gain;
   };
   expect(getGain(35)).toBeLessThan(getGain(0));
+});
+
+test('offers no advanced slot to a player who misses the coming training', () => {
+  const injuredPlayer = createTrainee(1, { age: 17, injuryDays: 20, assignment: FORMATION });
+  expect(suggest([...createTrainees(9), injuredPlayer])).toEqual([]);
 });
 
 test('changes the skill of a role whose trainees are all at the maximum', () => {

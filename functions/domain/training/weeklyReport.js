@@ -1,3 +1,4 @@
+import minBy from 'lodash/minBy.js';
 import orderBy from 'lodash/orderBy.js';
 import sumBy from 'lodash/sumBy.js';
 import { getJuniorChange, getSkillChanges } from './changes.js';
@@ -55,12 +56,14 @@ function buildJuniorGroup(juniors, week) {
  * Both `seniors` and `juniors` are `{rows, comparedCount, poppedPlayerCount, popCount, dropCount}`,
  * with the largest gains first. A senior row is `{player, weekCount, changes}` and a junior row
  * is `{junior, weekCount, delta, level}`. `hasComparison` is false until a second snapshot exists.
+ * `weekCount` is the shortest span of any row, and exceeds 1 when trainings were not synced.
  */
 export function buildWeeklyReport({ players, juniors, week }) {
   const seniorGroup = buildSeniorGroup(players, week);
   const juniorGroup = buildJuniorGroup(juniors, week);
   return {
     week,
+    weekCount: minBy([...seniorGroup.rows, ...juniorGroup.rows], 'weekCount')?.weekCount ?? 1,
     seniors: seniorGroup,
     juniors: juniorGroup,
     popCount: seniorGroup.popCount + juniorGroup.popCount,

@@ -22,7 +22,7 @@ function ProgressNotice({ skillForecast }) {
 }
 
 /** What makes this forecast later or less certain than usual. */
-export function ForecastNotices({ skillForecast, trainingPlan }) {
+export function ForecastNotices({ skillForecast, trainingPlan, isListed }) {
   const { t } = useTranslation();
   const { formatTraining } = useForecastText();
   const { age, missedWeeks, weeksUntilPop } = skillForecast;
@@ -45,7 +45,9 @@ export function ForecastNotices({ skillForecast, trainingPlan }) {
       )}
       {trainingPlan.isAssumed ? (
         <Banner
-          message={t('forecast.notices.listed', { training: formatTraining(trainingPlan) })}
+          message={t(isListed ? 'forecast.notices.listed' : 'forecast.notices.unassigned', {
+            training: formatTraining(trainingPlan),
+          })}
         />
       ) : (
         hasRange && <ProgressNotice skillForecast={skillForecast} />

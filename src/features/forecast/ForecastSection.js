@@ -56,6 +56,7 @@ export function ForecastSection({ player }) {
   const [chosenSkill, setChosenSkill] = useState(null);
   const [explainedSkill, setExplainedSkill] = useState(null);
 
+  const isListed = !player.history;
   const trainingPlan = resolveTrainingPlan(input.history, input.trainingPlan);
   const leadingSkill = getLeadingSkill(forecast);
   const skill = chosenSkill ?? leadingSkill;
@@ -69,7 +70,11 @@ export function ForecastSection({ player }) {
         isSoonest={isSoonestPop(forecast, skill)}
         onPress={explainShownSkill}
       />
-      <ForecastNotices skillForecast={skillForecast} trainingPlan={trainingPlan} />
+      <ForecastNotices
+        skillForecast={skillForecast}
+        trainingPlan={trainingPlan}
+        isListed={isListed}
+      />
       <ProjectionCard
         forecast={forecast}
         skill={skill}
@@ -77,14 +82,14 @@ export function ForecastSection({ player }) {
         history={visibleHistory}
         onSkillChange={setChosenSkill}
       />
-      <ActionsCard player={player} isListed={!player.history} onExplain={explainShownSkill} />
+      <ActionsCard player={player} isListed={isListed} onExplain={explainShownSkill} />
       <OtherSkillsCard
         forecast={forecast}
         shownSkill={skill}
         trainingPlan={trainingPlan}
         onExplain={setExplainedSkill}
       />
-      {skillForecast.age >= AGEING_AGE && player.history && <DropsCard forecast={forecast} />}
+      {skillForecast.age >= AGEING_AGE && !isListed && <DropsCard forecast={forecast} />}
       <WhySheet
         forecast={forecast}
         skill={explainedSkill}

@@ -31,7 +31,8 @@ function PopRing({ skillForecast, size }) {
     );
   }
   const percent = formatPercent(progress);
-  const figure = isProgressKnown || status === 'due' ? percent : `≈${percent}`;
+  // With the space that some languages put before "%", an approximate figure would touch the ring.
+  const figure = isProgressKnown || status === 'due' ? percent : `≈${percent.replace(/\s/, '')}`;
   return (
     <ProgressRing
       progress={progress}
@@ -49,15 +50,27 @@ function PopRing({ skillForecast, size }) {
   );
 }
 
+function SourceLine({ skillForecast }) {
+  const { formatSource } = useForecastText();
+  const { icon, tone } = SOURCE_LOOKS[skillForecast.source];
+  return (
+    <Row gap="xs">
+      <Icon icon={icon} tone={tone} size="iconSmall" />
+      <Text variant="caption" tone={tone}>
+        {formatSource(skillForecast)}
+      </Text>
+    </Row>
+  );
+}
+
 /** When one skill pops. `isSoonest` says that no other skill pops earlier. Pressing it explains the estimate. */
 export function NextPopCard({ skillForecast, trainingPlan, isSoonest, onPress }) {
   const { t } = useTranslation();
   const text = useForecastText();
-  const { source, weeksUntilPop } = skillForecast;
   const isNarrow = useIsNarrowScreen();
   const layout = isNarrow ? LAYOUTS.narrow : LAYOUTS.regular;
-  const hasPop = weeksUntilPop !== null;
-  const { icon, tone } = SOURCE_LOOKS[source];
+  const hasPop = skillForecast.weeksUntilPop !== null;
+  const sourceLine = hasPop && <SourceLine skillForecast={skillForecast} />;
   const step = hasPop ? text.formatStep(skillForecast) : text.formatLevel(skillForecast);
   return (
     <Card
@@ -78,16 +91,10 @@ export function NextPopCard({ skillForecast, trainingPlan, isSoonest, onPress })
           <Text variant="caption" tone="secondary">
             {text.formatTiming(skillForecast, trainingPlan)}
           </Text>
-          {hasPop && (
-            <Row gap="xs">
-              <Icon icon={icon} tone={tone} size="iconSmall" />
-              <Text variant="caption" tone={tone}>
-                {text.formatSource(skillForecast)}
-              </Text>
-            </Row>
-          )}
+          {!isNarrow && sourceLine}
         </Column>
       </Row>
+      {isNarrow && sourceLine}
     </Card>
   );
 }

@@ -70,13 +70,18 @@ function SummaryCard({ groups, totalCount }) {
       <Row gap="md">
         <Text variant="figureHero">{popCounts[0]}</Text>
         <Column flex gap="xxs">
-          <Text variant="heading">{t('forecast.upcoming.duePops', { count: popCounts[0] })}</Text>
+          <Text variant="heading">
+            {t('forecast.upcoming.possiblePops', { count: popCounts[0] })}
+          </Text>
           <Text variant="caption" tone="secondary">
             {t('forecast.upcoming.total', { count: totalCount, weeks: UPCOMING_WEEK_COUNT })}
           </Text>
         </Column>
       </Row>
       <WeeklyBars popCounts={popCounts} />
+      <Text variant="caption" tone="secondary">
+        {t('forecast.upcoming.rangeNote')}
+      </Text>
     </Card>
   );
 }

@@ -110,6 +110,7 @@ describe('notices', () => {
   test.each([
     [/No passing pop seen yet/, { weekCount: 2 }],
     [/injured and misses 2 trainings/, { injuryDays: 20 }],
+    [/The game shows no training for him/, { assignment: null }],
     [/From age 28 skills can drop/, { age: 29 }],
     [
       /1 week of his history is missing/,

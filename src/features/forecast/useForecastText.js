@@ -26,7 +26,7 @@ export function useForecastText() {
   /** The date of the training `weeks` ahead. Far dates have a year. */
   function formatTrainingDate(weeks) {
     const format = weeks > PROJECTION_WEEKS / 2 ? formatLongDate : formatDate;
-    return format(getTrainingDate(club, weeks));
+    return preventLineBreaks(format(getTrainingDate(club, weeks)));
   }
 
   /** "Passing 18" */

@@ -6,12 +6,20 @@ import { useSquadForecasts } from './useForecasts';
 
 export const UPCOMING_WEEK_COUNT = WEEKS_PER_SEASON;
 
-/** The squad's expected pops of the next 13 weeks as `{player, pop}`, soonest first. */
+/**
+ * The squad's expected pops of the next 13 weeks as `{player, pop}`, soonest first. A player with no
+ * `assignment` is left out, since his forecast uses an assumed training.
+ */
 export function useUpcomingPops() {
   const players = usePlayers();
   const forecastsById = useSquadForecasts();
   return useMemo(
-    () => listUpcomingPops(players, forecastsById, UPCOMING_WEEK_COUNT),
+    () =>
+      listUpcomingPops(
+        players.filter(({ assignment }) => assignment),
+        forecastsById,
+        UPCOMING_WEEK_COUNT,
+      ),
     [players, forecastsById],
   );
 }

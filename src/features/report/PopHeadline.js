@@ -6,7 +6,9 @@ export function PopHeadline({ report, label, note, trailing }) {
   const { t } = useTranslation();
   const seniorCount = report.seniors.poppedPlayerCount;
   const juniorCount = report.juniors.poppedPlayerCount;
+  const period = t('common.weeks', { count: report.weekCount });
   const details = [
+    report.weekCount > 1 && t('report.period', { period }),
     report.popCount === 0 && t('report.nobodyPopped'),
     seniorCount > 0 && t('report.seniors', { count: seniorCount }),
     juniorCount > 0 && t('report.juniors', { count: juniorCount }),

@@ -35,11 +35,7 @@ export function AuditSection({ onRefresh }) {
 
   return (
     <>
-      <EfficiencyCard
-        audit={audit}
-        freeAdvancedCount={warnings.freeAdvancedCount}
-        nextTrainingDate={club.nextTrainingDate}
-      />
+      <EfficiencyCard audit={audit} freeAdvancedCount={warnings.freeAdvancedCount} />
       <TrainingTypes trainingTypes={club.trainingTypes} />
       <WastedSlotsCard wastedSlots={audit.wastedSlots} />
       <WarningsCard warnings={warnings} />

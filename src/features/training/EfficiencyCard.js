@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { Card, Column, Pill, ProgressRing, Row, Text } from '../../components';
 import { useFormat } from '../../hooks/useFormat';
 import { useIsNarrowScreen } from '../../hooks/useIsNarrowScreen';
+import { useForecastText } from '../forecast/useForecastText';
 import { getEfficiencyTone } from './efficiencyTone';
 
 const RING_SIZE = 92;
@@ -25,10 +26,11 @@ function FindingPills({ wastedCount, freeAdvancedCount }) {
   );
 }
 
-export function EfficiencyCard({ audit, freeAdvancedCount, nextTrainingDate }) {
+export function EfficiencyCard({ audit, freeAdvancedCount }) {
   const { t } = useTranslation();
   const isNarrow = useIsNarrowScreen();
-  const { formatDate, formatPercent } = useFormat();
+  const { formatPercent } = useFormat();
+  const { formatTrainingDate } = useForecastText();
   const { efficiency, usefulCount, totalCount, wastedSlots } = audit;
   const percent = formatPercent(efficiency);
   const pills = (
@@ -53,7 +55,7 @@ export function EfficiencyCard({ audit, freeAdvancedCount, nextTrainingDate }) {
               {t('training.efficiency.useful', { useful: usefulCount, count: totalCount })}
             </Text>
             <Text variant="caption" tone="secondary">
-              {t('training.efficiency.nextTraining', { date: formatDate(nextTrainingDate) })}
+              {t('training.efficiency.nextTraining', { date: formatTrainingDate(1) })}
             </Text>
           </Column>
           {!isNarrow && pills}

@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     flexShrink: 1,
-    minWidth: '20%',
+    minWidth: '22%',
     alignItems: 'center',
     gap: 0,
     paddingHorizontal: spacing.xs,

@@ -152,6 +152,7 @@ describe('weekly report', () => {
     ];
     await renderReport({ players: [buildPlayer({ history })] });
     expect(getTrainingScreen().getByText(/\+2 over 3 weeks/)).toBeOnTheScreen();
+    expect(screen.getByTestId('report-totals')).toHaveTextContent(/Covers 3 weeks/);
   });
 
   test('offline, opens an earlier week', async () => {
