@@ -5,7 +5,7 @@ import sortBy from 'lodash/sortBy.js';
 import { PROJECTION_WEEKS } from './projection.js';
 
 /** The training that brings a pop, counted from 1. A pop that is due comes at the next training. */
-function getPopTrainingNumber({ weeksUntilPop }) {
+export function getPopTrainingNumber({ weeksUntilPop }) {
   return Math.max(1, weeksUntilPop);
 }
 

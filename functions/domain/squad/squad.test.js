@@ -37,6 +37,14 @@ describe('arrangeSquadList', () => {
     expect(listNames(players, { sortOrder: 'nextPop' })).toEqual(['Costa', 'Berg', 'Adler']);
   });
 
+  test('of two pops at the next training, the more certain one comes first', () => {
+    const players = [
+      buildEntry('Adler', { nextPop: { weeksUntilPop: 0, latestWeeks: 9 } }),
+      buildEntry('Berg', { nextPop: { weeksUntilPop: 1, latestWeeks: 2 } }),
+    ];
+    expect(listNames(players, { sortOrder: 'nextPop' })).toEqual(['Berg', 'Adler']);
+  });
+
   test('equal values are ordered by surname', () => {
     const players = [
       buildEntry('Berg', { value: 5 }),

@@ -1,12 +1,16 @@
 import deburr from 'lodash/deburr.js';
 import sortBy from 'lodash/sortBy.js';
 import sum from 'lodash/sum.js';
+import { getPopTrainingNumber } from '../forecast/upcomingPops.js';
 import { POSITIONS } from '../positions.js';
 
-// Each sort order maps a list entry to a value that ascends from the first entry to the last.
+// Each sort order maps a list entry to values that ascend from the first entry to the last.
 const SORT_VALUES = {
   position: ({ position }) => POSITIONS.indexOf(position),
-  nextPop: ({ nextPop }) => nextPop?.weeksUntilPop ?? Infinity,
+  nextPop: [
+    ({ nextPop }) => (nextPop ? getPopTrainingNumber(nextPop) : Infinity),
+    'nextPop.latestWeeks',
+  ],
   name: ({ record }) => normalizeName(record.surname),
   age: ({ record }) => record.age,
   value: ({ record }) => -record.value,
@@ -36,5 +40,5 @@ export function arrangeSquadList(entries, { searchText, sortOrder }) {
   const matches = entries.filter(({ record }) =>
     words.every((word) => normalizeName(record.name).includes(word)),
   );
-  return sortBy(matches, [SORT_VALUES[sortOrder], SORT_VALUES.name]);
+  return sortBy(matches, [SORT_VALUES[sortOrder], SORT_VALUES.name].flat());
 }
