@@ -125,12 +125,20 @@ test('trainers, loading and errors', async ({ page, app, network, t, capture }) 
 test('listed player and valuations', async ({ page, app, network, t, capture }) => {
   const scout = createScoutDriver(page, t);
   const valuationCard = page.getByTestId('valuation-card');
-  let listingIndex = 0;
+  let unopenedListings = scout.listings;
+
+  /** Selects by id, since the list renders only the rows near the viewport and recycles them. */
+  async function openNextListing() {
+    const testId = await unopenedListings.first().getAttribute('data-testid');
+    unopenedListings = unopenedListings.and(page.locator(`:not([data-testid="${testId}"])`));
+    const listing = scout.screen.getByTestId(testId);
+    await listing.evaluate((element) => element.scrollIntoView());
+    await listing.click();
+  }
 
   /** Opens a listing that no earlier step has cached, while the backend is intercepted. */
   async function captureNextListing(name, expectedText, restore) {
-    listingIndex += 1;
-    await scout.listings.nth(listingIndex).click();
+    await openNextListing();
     await expect(page.getByTestId('listed-player-screen').getByText(expectedText)).toBeVisible();
     await capture(name, { isFullLength: true });
     await goBack(page, t);
@@ -160,7 +168,7 @@ test('listed player and valuations', async ({ page, app, network, t, capture }) 
   await scout.filterSheet.getByRole('radio', { name: t('skills.positionsShort.ATT') }).click();
   await scout.applyFilters();
   await scout.sortBy('skillTotal');
-  await scout.listings.first().click();
+  await openNextListing();
   await expect(valuationCard.getByTestId('valuation-estimate')).toBeVisible();
   await capture('listed-player', { isFullLength: true });
   await valuationCard.getByRole('button', { name: t('valuation.showSales') }).click();
