@@ -12,6 +12,7 @@ const CONFIG_FILE = 'firebase.dev.json';
 const LAN_CONFIG_FILE = 'firebase.lan.local';
 const APP_EMULATORS = ['auth', 'firestore', 'functions'];
 const READY_TEXT = 'All emulators ready';
+const HTTP_FUNCTION_PATTERN = /-(\w+)\]: http function initialized/;
 const LOAD_FAILURE_TEXT = 'Failed to load function definition';
 
 const CLI_ENVIRONMENT = {
@@ -44,7 +45,7 @@ function prepareConfigFile(host) {
   return LAN_CONFIG_FILE;
 }
 
-/** Starts the emulators and resolves when they are ready, to `{exited}`. Their output goes to the log file. */
+/** Starts the emulators and resolves when they are ready, to `{exited, functionNames}`. Their output goes to the log file. */
 export function startEmulators(host) {
   const { child, exited } = startProcess(
     'firebase',
@@ -63,14 +64,17 @@ export function startEmulators(host) {
   const logStream = createWriteStream(path.join(ROOT_DIRECTORY, EMULATOR_LOG_FILE));
 
   return new Promise((resolve, reject) => {
+    const functionNames = [];
     let lastLine = '';
     const fail = () =>
       reject(new SetupError(`The emulators did not start (see ${EMULATOR_LOG_FILE}): ${lastLine}`));
     function handleLine(line) {
       logStream.write(`${line}\n`);
       lastLine = line.trim() || lastLine;
+      const functionName = HTTP_FUNCTION_PATTERN.exec(line)?.[1];
+      if (functionName) functionNames.push(functionName);
       if (line.includes(LOAD_FAILURE_TEXT)) fail();
-      if (line.includes(READY_TEXT)) resolve({ exited });
+      if (line.includes(READY_TEXT)) resolve({ exited, functionNames });
     }
     for (const input of [child.stdout, child.stderr])
       createInterface({ input }).on('line', handleLine);
