@@ -46,6 +46,7 @@ export default [
       'no-unused-vars': ['error', { ignoreRestSiblings: true }],
       'no-nested-ternary': 'error',
       'prefer-const': 'error',
+      'import/named': 'error',
       // These rules parse every imported package; the bundler and Node report the same errors.
       'import/namespace': 'off',
       'import/no-named-as-default': 'off',
