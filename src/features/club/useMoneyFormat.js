@@ -12,7 +12,7 @@ const UNITS = [
 ];
 const MAX_VALUE_WITH_DECIMAL = 100;
 
-export function createMoneyFormatters({ t, formatNumber, currency }) {
+function createMoneyFormatters({ t, formatNumber, currency }) {
   function abbreviateAmount(amount) {
     const unit = UNITS.find(({ minimum }) => amount >= minimum);
     if (!unit) return formatNumber(amount);
